@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { photoUrlSchema } from './photos.js';
+import { createTextSchema } from './schemas.js';
+
+export const MIN_AGE_YEARS = 13;
+export const MAX_INTEREST_COUNT = 10;
+const ADULT_AGE_YEARS = 18;
+const MIN_BIRTH_YEAR = 1900;
+
+/** Interest labels by the id that is stored in `User.interests`. */
+export const INTEREST_LABELS = {
+  coffee: 'Coffee',
+  live_music: 'Live music',
+  football: 'Football',
+  cycling: 'Cycling',
+  cinema: 'Cinema',
+  vinyl: 'Vinyl',
+  tango: 'Tango',
+  cooking: 'Cooking',
+  chess: 'Chess',
+  beach: 'Beach',
+  art: 'Art',
+  books: 'Books',
+  running: 'Running',
+  photography: 'Photography',
+  travel: 'Travel',
+  languages: 'Languages',
+  dancing: 'Dancing',
+  hiking: 'Hiking',
+  yoga: 'Yoga',
+  wine: 'Wine',
+  theatre: 'Theatre',
+  gaming: 'Gaming',
+  technology: 'Technology',
+  pets: 'Pets',
+};
+
+/** Returns the age reached in the year of `now`. Until the birthday, the actual age is one less. */
+export function getAgeThisYear(birthYear, now) {
+  return new Date(now).getUTCFullYear() - birthYear;
+}
+
+/** Returns true if `birthYear` alone proves an age of at least ADULT_AGE_YEARS at `now`. */
+export function isCertainlyAdult(birthYear, now) {
+  return getAgeThisYear(birthYear, now) > ADULT_AGE_YEARS;
+}
+
+const BIRTH_YEAR_MESSAGE = 'Enter your birth year with four digits, like 1996.';
+
+const birthYearSchema = z.preprocess(
+  (value) => (typeof value === 'string' ? Number(value.normalize('NFKC')) : value),
+  z.int(BIRTH_YEAR_MESSAGE).min(MIN_BIRTH_YEAR, BIRTH_YEAR_MESSAGE).max(9999, BIRTH_YEAR_MESSAGE),
+);
+
+export const updateProfileSchema = z.object({
+  displayName: createTextSchema({ maxLength: 40, requiredMessage: 'Enter the name that people will see.' }),
+  photoUrl: photoUrlSchema.nullable(),
+  interests: z
+    .array(z.enum(Object.keys(INTEREST_LABELS)))
+    .max(MAX_INTEREST_COUNT, `Choose at most ${MAX_INTEREST_COUNT} interests.`)
+    .overwrite((interests) => [...new Set(interests)]),
+});
+
+export const createProfileSchema = updateProfileSchema.extend({
+  birthYear: birthYearSchema,
+  hasAcceptedTerms: z.literal(true, 'Accept the terms of use to continue.'),
+});

@@ -1,0 +1,23 @@
+import { defineSecret, defineString } from 'firebase-functions/params';
+import { createFunctions } from './src/createFunctions.js';
+import { createMailer } from './src/mail/createMailer.js';
+
+const smtpUrl = defineSecret('SMTP_URL');
+const hmacSecret = defineSecret('HMAC_SECRET');
+const mailSender = defineString('MAIL_SENDER', { description: 'From header, e.g. Rambla <hi@example.com>' });
+
+function getRequiredValue(parameter) {
+  const value = parameter.value();
+  if (!value) {
+    throw new Error(`Setting ${parameter.name} is not set. See docs/deployment.md.`);
+  }
+  return value;
+}
+
+export const { account, auth, checkIns, photos, places, runMinuteJobs, servePhoto } = createFunctions({
+  secrets: [smtpUrl, hmacSecret],
+  createDependencies: () => ({
+    hmacSecret: getRequiredValue(hmacSecret),
+    mailer: createMailer({ smtpUrl: getRequiredValue(smtpUrl), sender: getRequiredValue(mailSender) }),
+  }),
+});

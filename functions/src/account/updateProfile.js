@@ -1,0 +1,20 @@
+import { getUserRef } from './references.js';
+import { renameVisitor } from '../checkIns/visitors.js';
+import { getRequiredDocument } from '../core/documents.js';
+import { replacePhotos } from '../photos/attachments.js';
+
+export async function updateProfile(context, { displayName, photoUrl, interests }) {
+  const { db, userId } = context;
+  const userRef = getUserRef(db, userId);
+
+  const previousName = await db.runTransaction(async (transaction) => {
+    const user = await getRequiredDocument(transaction, userRef);
+    await replacePhotos(context, transaction, { previousUrls: [user.photoUrl], nextUrls: [photoUrl] });
+    transaction.update(userRef, { displayName, photoUrl, interests });
+    return user.displayName;
+  });
+
+  if (displayName !== previousName) {
+    await renameVisitor(db, { id: userId, displayName });
+  }
+}

@@ -1,0 +1,5 @@
+import { deleteDocuments } from '../core/documents.js';
+
+export function deleteExpiredPresences({ db, now }) {
+  return deleteDocuments(db.collection('presences').where('expiresAt', '<=', now));
+}

@@ -1,0 +1,32 @@
+import { DomainError } from '@rambla/domain';
+import { getDocument } from './documents.js';
+import { getUserRef } from '../account/references.js';
+
+/**
+ * Checks the verified `requestAuth` against an action's `callers` and returns the context fields
+ * that identify the caller.
+ *
+ * - `public`: anyone; adds nothing.
+ * - `authenticated`: a user with a verified e-mail address, with or without a profile; adds `userId`.
+ * - `member`: a user with an active profile; adds `userId` and `user`.
+ */
+export async function authorizeCaller(db, requestAuth, callers) {
+  if (callers.includes('public')) {
+    return {};
+  }
+  if (!requestAuth) {
+    throw new DomainError('unauthenticated');
+  }
+  if (!requestAuth.token.email_verified) {
+    throw new DomainError('email_not_verified');
+  }
+
+  const user = await getDocument(db, getUserRef(db, requestAuth.uid));
+  if (user && user.status !== 'active') {
+    throw new DomainError('account_inactive', { status: user.status });
+  }
+  if (!user && !callers.includes('authenticated')) {
+    throw new DomainError('profile_required');
+  }
+  return { userId: requestAuth.uid, user };
+}

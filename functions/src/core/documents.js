@@ -1,0 +1,64 @@
+import { DomainError } from '@rambla/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+
+// A record is a document's data with its `id`, and with a Date for each Timestamp.
+// A `reader` is a Transaction or, outside one, the Firestore instance.
+
+const PAGE_SIZE = 200;
+
+function convertTimestamps(value) {
+  if (value instanceof Timestamp) {
+    return value.toDate();
+  }
+  if (Array.isArray(value)) {
+    return value.map(convertTimestamps);
+  }
+  if (value?.constructor === Object) {
+    return Object.fromEntries(Object.entries(value).map(([key, field]) => [key, convertTimestamps(field)]));
+  }
+  return value;
+}
+
+export function convertToRecord(snapshot) {
+  return snapshot.exists ? { id: snapshot.id, ...convertTimestamps(snapshot.data()) } : null;
+}
+
+/** Returns the record at `documentRef`, or null. */
+export async function getDocument(reader, documentRef) {
+  const [snapshot] = await reader.getAll(documentRef);
+  return convertToRecord(snapshot);
+}
+
+/** Returns the record at `documentRef`, or throws `not_found`. */
+export async function getRequiredDocument(reader, documentRef) {
+  const record = await getDocument(reader, documentRef);
+  if (!record) {
+    throw new DomainError('not_found', { collection: documentRef.parent.id, id: documentRef.id });
+  }
+  return record;
+}
+
+/** Returns the records that match `query`, read in `transaction` if that is given. */
+export async function listDocuments(query, transaction) {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map(convertToRecord);
+}
+
+/** Calls `addWrites(batch, snapshot)` for every match of `query`, and commits one batch for each page. */
+export async function writeInBatches(query, addWrites) {
+  let pageQuery = query.limit(PAGE_SIZE);
+  while (pageQuery) {
+    const page = await pageQuery.get();
+    if (page.empty) {
+      return;
+    }
+    const batch = query.firestore.batch();
+    page.forEach((snapshot) => addWrites(batch, snapshot));
+    await batch.commit();
+    pageQuery = page.size === PAGE_SIZE ? pageQuery.startAfter(page.docs.at(-1)) : null;
+  }
+}
+
+export function deleteDocuments(query) {
+  return writeInBatches(query, (batch, snapshot) => batch.delete(snapshot.ref));
+}

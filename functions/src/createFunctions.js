@@ -1,0 +1,35 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { createContext } from './core/createContext.js';
+import { handleCallableRequest } from './core/handleCallableRequest.js';
+import { runJobs } from './core/jobs.js';
+import { sendPhotoResponse } from './photos/sendPhotoResponse.js';
+import { CALLABLES, MINUTE_JOBS } from './registry.js';
+
+/**
+ * Creates every Cloud Function, by export name. A deploy imports the entry without `secrets`,
+ * so `createDependencies` is called at run time only.
+ */
+export function createFunctions({ secrets, createDependencies }) {
+  const app = initializeApp();
+  const createInvocationContext = () => createContext(app, createDependencies());
+
+  const callables = Object.entries(CALLABLES).map(([callableName, { actions, options }]) => [
+    callableName,
+    onCall({ secrets, ...options }, (request) =>
+      handleCallableRequest(createInvocationContext(), actions, request),
+    ),
+  ]);
+
+  return {
+    ...Object.fromEntries(callables),
+    servePhoto: onRequest({ cors: true }, (request, response) =>
+      sendPhotoResponse(getFirestore(app), request, response),
+    ),
+    runMinuteJobs: onSchedule({ schedule: 'every 1 minutes', secrets }, () =>
+      runJobs(createInvocationContext(), MINUTE_JOBS),
+    ),
+  };
+}

@@ -1,0 +1,3 @@
+export function getPlaceRef(db, placeId) {
+  return db.collection('places').doc(placeId);
+}
