@@ -1,0 +1,2 @@
+// Metro turns an imported asset into a numeric module id.
+export default 1;

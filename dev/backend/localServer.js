@@ -1,0 +1,47 @@
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { createContext } from '../../functions/src/core/createContext.js';
+import { executeAction } from '../../functions/src/core/executeAction.js';
+import { CALLABLES } from '../../functions/src/registry.js';
+import { createDevDependencies } from '../functions/dependencies.js';
+import { LOOPBACK_HOST, PORTS } from '../settings.js';
+import { applyEmulatorEnvironment } from './environment.js';
+
+const ACTIONS = Object.assign({}, ...Object.values(CALLABLES).map(({ actions }) => actions));
+
+/** Runs the real actions in this process against the emulated project `projectId`: for seed, tests and benchmarks. */
+export function createLocalServer(projectId, dependencyOverrides) {
+  applyEmulatorEnvironment();
+  const app = initializeApp({ projectId }, projectId);
+  const buildContext = (overrides) =>
+    createContext(app, { ...createDevDependencies(), ...dependencyOverrides, ...overrides });
+  const { db, auth } = buildContext();
+
+  return {
+    projectId,
+    db,
+    auth,
+    buildContext,
+
+    /** Runs an action as `user`, or signed out if that is null. `contextOverrides` can set `now`. */
+    runAction(user, actionName, input, contextOverrides) {
+      const requestAuth = user && { uid: user.id, token: { email_verified: true } };
+      return executeAction(buildContext(contextOverrides), ACTIONS[actionName], {
+        auth: requestAuth,
+        ipAddress: LOOPBACK_HOST,
+        input,
+      });
+    },
+
+    async clearDatabase() {
+      const path = `emulator/v1/projects/${projectId}/databases/(default)/documents`;
+      const response = await fetch(`http://${LOOPBACK_HOST}:${PORTS.firestore}/${path}`, {
+        method: 'DELETE',
+      });
+      if (!response.ok) {
+        throw new Error(`Clearing project ${projectId} failed with HTTP ${response.status}`);
+      }
+    },
+
+    close: () => deleteApp(app),
+  };
+}
