@@ -1,7 +1,7 @@
 // Jest runs CommonJS, so these plugins convert what only ES modules have.
 const ES_MODULE_PLUGINS = ['@babel/plugin-transform-dynamic-import', 'babel-plugin-transform-import-meta'];
 
-const SERVER_ES_MODULE_PACKAGES = ['kdbush', 'geokdbush', 'tinyqueue'];
+const SERVER_ES_MODULE_PACKAGES = ['kdbush', 'geokdbush', 'tinyqueue', 'country-to-currency'];
 const APP_SOURCE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
