@@ -1,0 +1,31 @@
+// `land` equals the app's background color in each theme.
+export const THEMES = {
+  dark: {
+    water: '#0E2537',
+    land: '#14161D',
+    park: '#182A22',
+    sand: '#27261F',
+    building: '#20232E',
+    path: '#282C38',
+    minorRoad: '#303544',
+    majorRoad: '#434A5E',
+    highway: '#605560',
+    border: '#434A5E',
+    areaLabel: '#9BA0B0',
+    label: '#ADB2C1',
+  },
+  light: {
+    water: '#AFD3E3',
+    land: '#F4EFE6',
+    park: '#CFE3B9',
+    sand: '#F3E6C2',
+    building: '#E7DECF',
+    path: '#DDD5C6',
+    minorRoad: '#FFFFFF',
+    majorRoad: '#FFFFFF',
+    highway: '#FBDDA6',
+    border: '#BFB29E',
+    areaLabel: '#716656',
+    label: '#625A4E',
+  },
+};
