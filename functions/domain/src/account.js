@@ -35,6 +35,10 @@ export const INTEREST_LABELS = {
   pets: 'Pets',
 };
 
+export function listSharedInterests(firstUser, secondUser) {
+  return firstUser.interests.filter((interest) => secondUser.interests.includes(interest));
+}
+
 /** Returns the age reached in the year of `now`. Until the birthday, the actual age is one less. */
 export function getAgeThisYear(birthYear, now) {
   return new Date(now).getUTCFullYear() - birthYear;

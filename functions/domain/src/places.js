@@ -7,6 +7,8 @@ import { normalizeSearchText } from './text.js';
 export const PLACE_RADIUS_METERS = 150;
 /** The radii at which places can be queried. `Place.gridCellIds` has one cell id for each. */
 export const PLACE_QUERY_RADII_METERS = [PLACE_RADIUS_METERS, 600, 2_500, 10_000, 50_000, 250_000];
+/** A name search prefers places within this distance. `Place.searchCellId` is in the grid of this radius. */
+export const LOCAL_SEARCH_RADIUS_METERS = 25_000;
 export const MAX_SEARCH_QUERY_LENGTH = 100;
 
 const MAX_SEARCH_PREFIX_LENGTH = 20;
@@ -46,7 +48,7 @@ export function listSearchPrefixes(placeName) {
   return [...new Set(prefixes)];
 }
 
-export const placeDetailsSchema = z.object({
+const placeDetailsSchema = z.object({
   name: createTextSchema({ maxLength: 60, requiredMessage: 'Enter the name of the place.' }),
   category: z.enum(PLACE_CATEGORIES, 'Choose a category.'),
   photoUrl: photoUrlSchema.nullable(),

@@ -8,7 +8,7 @@ const UNSAFE_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f\u202a-\u202e\ud800-
 const BLANK_TEXT = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
 
 /** Returns `text` trimmed, in NFC and without control characters; '' if nothing in it is visible. */
-export function sanitizeText(text) {
+function sanitizeText(text) {
   const sanitizedText = text.replace(UNSAFE_CHARACTERS, '').normalize('NFC').trim();
   return BLANK_TEXT.test(sanitizedText) ? '' : sanitizedText;
 }

@@ -19,3 +19,8 @@ export function addMilliseconds(time, durationMs) {
 export function formatInTimeZone(time, timeZone, template) {
   return dayjs(time).tz(timeZone).format(template);
 }
+
+/** Formats `time` with the dayjs `template` in the time zone of this device. */
+export function formatDeviceTime(time, template) {
+  return dayjs(time).format(template);
+}

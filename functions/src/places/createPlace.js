@@ -1,4 +1,4 @@
-import { getGridCellId, PLACE_QUERY_RADII_METERS } from '@rambla/domain';
+import { getGridCellId, LOCAL_SEARCH_RADIUS_METERS, PLACE_QUERY_RADII_METERS } from '@rambla/domain';
 import { buildNameFields, listSameNamePlaces } from './placeNames.js';
 import { replacePhotos } from '../photos/attachments.js';
 
@@ -22,6 +22,7 @@ export async function createPlace(context, { name, category, photoUrl, lat, lng 
       ...location,
       regionName: geocoder.getRegionName(location.regionKey),
       gridCellIds: PLACE_QUERY_RADII_METERS.map((radiusMeters) => getGridCellId(point, radiusMeters)),
+      searchCellId: getGridCellId(point, LOCAL_SEARCH_RADIUS_METERS),
       category,
       photoUrl,
       createdBy: userId,

@@ -1,0 +1,49 @@
+import { useController } from 'react-hook-form';
+import { PlaceBanner } from './PlacePhoto.js';
+import { CATEGORY_DETAILS } from '../../utils/placeCategories.js';
+import { PhotoField } from '../photos/PhotoField.js';
+import { Chip, ChipGroup } from '../ui/Chip.js';
+import { Field } from '../ui/Field.js';
+import { Column } from '../ui/Stack.js';
+import { TextField } from '../ui/TextField.js';
+
+/** The fields that creating and editing a place share. */
+export function PlaceFields({ control }) {
+  const { field, fieldState } = useController({ control, name: 'category' });
+  const { value: selectedCategory, onChange } = field;
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="What do people call it?"
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <Field label="Category" error={fieldState.error}>
+        <ChipGroup role="radiogroup" aria-label="Category">
+          {Object.entries(CATEGORY_DETAILS).map(([category, details]) => (
+            <Chip
+              key={category}
+              role="radio"
+              {...details}
+              isSelected={category === selectedCategory}
+              onPress={() => onChange(category)}
+            />
+          ))}
+        </ChipGroup>
+      </Field>
+      <Field label="Cover photo" detail="Optional">
+        <Column paddingTop="xs">
+          <PhotoField
+            control={control}
+            renderPreview={(photoUrl) => photoUrl && <PlaceBanner place={{ photoUrl }} />}
+          />
+        </Column>
+      </Field>
+    </>
+  );
+}

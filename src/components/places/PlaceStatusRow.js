@@ -1,0 +1,36 @@
+import { PresenceSummary } from './PresentCount.js';
+import { useActiveCheckIn } from '../../hooks/checkIns/useCheckIns.js';
+import { useStyles } from '../../theme/ThemeProvider.js';
+import { Badge } from '../ui/Badge.js';
+import { Button } from '../ui/Button.js';
+import { Row } from '../ui/Stack.js';
+
+/** Who is at `place`, beside the user's own check-in or the button that starts one. */
+export function PlaceStatusRow({ place, presenceQuery, onCheckIn }) {
+  const styles = useStyles(createStyles);
+  const activeCheckIn = useActiveCheckIn();
+
+  return (
+    <Row gap="md" justify="space-between" hasGutter style={styles.row}>
+      <PresenceSummary presences={presenceQuery.data} count={presenceQuery.totalCount} />
+      {activeCheckIn?.placeId === place.id ? (
+        <Badge
+          tone="success"
+          icon={activeCheckIn.isPrivate ? 'eye-off-outline' : 'checkmark'}
+          label={activeCheckIn.isPrivate ? 'Private' : 'Checked in'}
+        />
+      ) : (
+        <Button label="Check in" icon="location-outline" isSmall needsConnection onPress={onCheckIn} />
+      )}
+    </Row>
+  );
+}
+
+const createStyles = ({ colors, sizes, spacing }) => ({
+  row: {
+    minHeight: sizes.header,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,35 @@
+import { Button } from './Button.js';
+import { Column } from './Stack.js';
+import { StatusIcon } from './StatusIcon.js';
+import { Text } from './Text.js';
+import { useStyles } from '../../theme/ThemeProvider.js';
+
+/** Says why there is no content. `action` holds the props of a Button. `isCompact` fits a sheet. */
+export function EmptyView({ icon, tone, title, message, action, isCompact }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <Column gap={isCompact ? 'md' : 'gutter'} align="center" style={isCompact ? styles.compact : styles.full}>
+      {!isCompact && <StatusIcon icon={icon} tone={tone} />}
+      <Column gap="sm">
+        <Text role="heading" variant={isCompact ? 'subtitle' : 'heading'} align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Column>
+      {action && <Button isSmall={isCompact} {...action} />}
+    </Column>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  full: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
+  },
+  compact: { padding: spacing.gutter },
+});

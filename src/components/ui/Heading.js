@@ -1,0 +1,17 @@
+import { COMPACT_FONT_SCALE_LIMIT, Text } from './Text.js';
+
+/** A top-level heading in which `accentWord`, a part of `text`, is tinted. */
+export function Heading({ text, accentWord, align }) {
+  const [textBefore, textAfter] = text.split(accentWord);
+  const textProps = { variant: 'headingLarge', maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
+
+  return (
+    <Text {...textProps} role="heading" align={align}>
+      {textBefore}
+      <Text {...textProps} color="accentText">
+        {accentWord}
+      </Text>
+      {textAfter}
+    </Text>
+  );
+}

@@ -1,0 +1,20 @@
+import { PortalProvider } from '@gorhom/portal';
+import { ChoiceDialog, ConfirmationDialog } from './Dialogs.js';
+import { Toast } from './Toast.js';
+import { useOverlayStore } from '../../store/overlayStore.js';
+
+/** Draws sheets, the current dialog and the current toast above `children`. */
+export function OverlayHost({ children }) {
+  const { dialog, toast } = useOverlayStore();
+
+  return (
+    <>
+      <PortalProvider>
+        {children}
+        {dialog?.kind === 'confirmation' && <ConfirmationDialog key={dialog.props.title} {...dialog.props} />}
+        {dialog?.kind === 'choice' && <ChoiceDialog key={dialog.props.title} {...dialog.props} />}
+      </PortalProvider>
+      {toast && <Toast toast={toast} />}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Fade } from './Fade.js';
+import { ScreenHeader } from './ScreenHeader.js';
+import { useStyles } from '../../theme/ThemeProvider.js';
+
+const GLOW_HEIGHT = 320;
+
+/** The frame of a screen, below the top inset. `headerProps` go to ScreenHeader, unless `header` replaces it. */
+export function ScreenLayout({ header, hasGlow, children, ...headerProps }) {
+  const styles = useStyles(createStyles);
+  const { top, left, right } = useSafeAreaInsets();
+
+  return (
+    <View style={styles.screen}>
+      {hasGlow && <Fade edge="top" height={GLOW_HEIGHT} color="glow" />}
+      <View style={[styles.content, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+        {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1 },
+});

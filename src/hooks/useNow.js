@@ -1,0 +1,31 @@
+import { DAY_MS } from '@rambla/domain';
+import { useEffect, useState } from 'react';
+
+/** Returns the current time in epoch milliseconds, updated whenever one of `deadlines` passes. */
+export function useNowAtDeadlines(deadlines) {
+  const [now, setNow] = useState(Date.now);
+  const nextDeadline = Math.min(...deadlines.filter((deadline) => deadline > now));
+
+  useEffect(() => {
+    if (nextDeadline === Infinity) {
+      return undefined;
+    }
+    // setTimeout overflows after 24 days.
+    const timer = setTimeout(() => setNow(Date.now()), Math.min(nextDeadline - Date.now() + 1, DAY_MS));
+    return () => clearTimeout(timer);
+  }, [nextDeadline, now]);
+
+  return now;
+}
+
+/** Returns the current time in epoch milliseconds, updated every `intervalMs`. */
+export function useNow(intervalMs) {
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs]);
+
+  return now;
+}

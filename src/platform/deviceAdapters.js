@@ -1,0 +1,18 @@
+import { Share } from 'react-native';
+import { createGeo } from './geo.js';
+import { imagePicker } from './imagePicker.js';
+import { deviceLocation } from './location.js';
+import { MapCircle, MapMarker, MapView } from './MapView.js';
+import { unpackTileLayers } from './tiles.js';
+
+export function createDeviceAdapters(backend) {
+  return {
+    MapView,
+    MapMarker,
+    MapCircle,
+    geo: createGeo(backend, unpackTileLayers),
+    imagePicker,
+    location: deviceLocation,
+    shareText: (message) => Share.share({ message }),
+  };
+}

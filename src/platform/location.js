@@ -1,0 +1,35 @@
+import { SECOND_MS } from '@rambla/domain';
+import { withTimeout } from 'es-toolkit/promise';
+import { openSettings } from 'expo-linking';
+import * as Location from 'expo-location';
+
+const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
+
+export const deviceLocation = {
+  /** Resolves to 'granted', 'denied', or 'undetermined' while the system would still show its dialog. */
+  async getPermissionStatus() {
+    const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    if (granted) {
+      return 'granted';
+    }
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
+
+  requestPermission: () => Location.requestForegroundPermissionsAsync(),
+
+  openSettings,
+
+  /** Resolves to `{ lat, lng, accuracyMeters }`, or to null if location services are off or find no fix in time. */
+  async getPosition() {
+    try {
+      const request = Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        mayShowUserSettingsDialog: false,
+      });
+      const { coords } = await withTimeout(() => request, POSITION_TIMEOUT_MS);
+      return { lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy ?? 0 };
+    } catch {
+      return null;
+    }
+  },
+};

@@ -1,0 +1,56 @@
+import { createProfileSchema } from '@rambla/domain';
+import { ProfileFields } from '../../components/account/ProfileFields.js';
+import { TermsField } from '../../components/account/TermsField.js';
+import { Form } from '../../components/ui/Form.js';
+import { Heading } from '../../components/ui/Heading.js';
+import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
+import { Column } from '../../components/ui/Stack.js';
+import { Text } from '../../components/ui/Text.js';
+import { TextButton } from '../../components/ui/TextButton.js';
+import { TextField } from '../../components/ui/TextField.js';
+import { useCreateProfile } from '../../hooks/account/useProfile.js';
+import { useSignOut } from '../../hooks/auth/useSignIn.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+
+const EMPTY_PROFILE = {
+  displayName: '',
+  photoUrl: null,
+  birthYear: '',
+  interests: [],
+  hasAcceptedTerms: false,
+};
+
+export function ProfileSetupScreen() {
+  const form = useSchemaForm(createProfileSchema, EMPTY_PROFILE);
+  const createProfile = useCreateProfile();
+  const signOut = useSignOut();
+
+  return (
+    <ScreenLayout header={null}>
+      <Form
+        form={form}
+        mutation={createProfile}
+        submitLabel="Save and continue"
+        footer={<TermsField control={form.control} />}
+      >
+        <Column gap="sm">
+          <Heading text="Introduce yourself" accentWord="yourself" />
+          <Text color="textSecondary">This is how people see you at a place.</Text>
+        </Column>
+        <ProfileFields control={form.control}>
+          <TextField
+            control={form.control}
+            name="birthYear"
+            label="Birth year"
+            placeholder="YYYY"
+            hint="Private, and set only once. The matching game is for ages 18 and over."
+            keyboardType="number-pad"
+            autoComplete="birthdate-year"
+            returnKeyType="done"
+          />
+        </ProfileFields>
+        <TextButton label="Use another account" color="textSecondary" onPress={signOut.mutate} />
+      </Form>
+    </ScreenLayout>
+  );
+}

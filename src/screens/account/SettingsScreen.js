@@ -1,0 +1,65 @@
+import { ListRow } from '../../components/ui/ListRow.js';
+import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
+import { ScrollContent } from '../../components/ui/ScrollContent.js';
+import { SectionHeader } from '../../components/ui/SectionHeader.js';
+import { SegmentedControl } from '../../components/ui/SegmentedControl.js';
+import { Column } from '../../components/ui/Stack.js';
+import { useEmail } from '../../hooks/auth/useSession.js';
+import { useSignOut } from '../../hooks/auth/useSignIn.js';
+import { requestConfirmation } from '../../store/overlayStore.js';
+import { setThemePreference, usePreferencesStore } from '../../store/preferencesStore.js';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'System', icon: 'phone-portrait-outline' },
+  { value: 'light', label: 'Light', icon: 'sunny-outline' },
+  { value: 'dark', label: 'Dark', icon: 'moon-outline' },
+];
+
+const SIGN_OUT_QUESTION = {
+  title: 'Sign out?',
+  message: 'What Rambla keeps on this phone for offline use is removed. Your account stays as it is.',
+  confirmLabel: 'Sign out of this phone',
+  isDestructive: true,
+};
+
+export function SettingsScreen({ navigation }) {
+  const themePreference = usePreferencesStore((state) => state.themePreference);
+  const email = useEmail();
+  const signOut = useSignOut();
+
+  async function confirmSignOut() {
+    if (await requestConfirmation(SIGN_OUT_QUESTION)) {
+      signOut.mutate();
+    }
+  }
+
+  return (
+    <ScreenLayout title="Settings">
+      <ScrollContent>
+        <SectionHeader title="Theme" />
+        <Column hasGutter paddingTop="sm">
+          <SegmentedControl
+            label="Theme"
+            options={THEME_OPTIONS}
+            value={themePreference}
+            onChange={setThemePreference}
+          />
+        </Column>
+        <SectionHeader title="Account" />
+        <ListRow
+          icon="document-text-outline"
+          title="Terms of use"
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <ListRow
+          icon="log-out-outline"
+          title="Sign out"
+          caption={email}
+          hasChevron={false}
+          hasDivider={false}
+          onPress={confirmSignOut}
+        />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,18 @@
+import { doc } from 'firebase/firestore';
+import { defineAction } from './actions.js';
+import { getDocument, watchDocument } from './documents.js';
+
+export const createProfile = defineAction('account', 'createProfile');
+export const updateProfile = defineAction('account', 'updateProfile');
+
+export function getUser({ db }, { userId }) {
+  return getDocument(doc(db, 'users', userId));
+}
+
+export function watchUser({ db }, { userId }, observer) {
+  return watchDocument(doc(db, 'users', userId), observer);
+}
+
+export function watchAccount({ db }, { userId }, observer) {
+  return watchDocument(doc(db, 'users', userId, 'private', 'account'), observer);
+}

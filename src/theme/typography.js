@@ -1,0 +1,25 @@
+const REGULAR = 'Geist_400Regular';
+const SEMIBOLD = 'Geist_600SemiBold';
+const BOLD = 'Geist_700Bold';
+const MONOSPACE = 'GeistMono_500Medium';
+
+export const TYPOGRAPHY = {
+  headingLarge: { fontFamily: BOLD, fontSize: 34, lineHeight: 38, letterSpacing: -0.68 },
+  heading: { fontFamily: BOLD, fontSize: 26, lineHeight: 30, letterSpacing: -0.52 },
+  title: { fontFamily: BOLD, fontSize: 20, lineHeight: 25, letterSpacing: -0.2 },
+  subtitle: { fontFamily: SEMIBOLD, fontSize: 16, lineHeight: 21 },
+  body: { fontFamily: REGULAR, fontSize: 15, lineHeight: 22 },
+  input: { fontFamily: REGULAR, fontSize: 17, lineHeight: 22 },
+  button: { fontFamily: SEMIBOLD, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: REGULAR, fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: SEMIBOLD, fontSize: 13, lineHeight: 18 },
+  footnote: { fontFamily: REGULAR, fontSize: 11, lineHeight: 15 },
+  footnoteStrong: { fontFamily: SEMIBOLD, fontSize: 11, lineHeight: 15 },
+  label: {
+    fontFamily: MONOSPACE,
+    fontSize: 11,
+    lineHeight: 15,
+    letterSpacing: 0.88,
+    textTransform: 'uppercase',
+  },
+};

@@ -1,0 +1,50 @@
+import { SECOND_MS } from '@rambla/domain';
+import { formatCount } from './formatText.js';
+import { formatDuration } from './formatTime.js';
+
+/** The sentence for each DomainError code, as a function of the error's values. */
+export const ERROR_MESSAGES = {
+  // Any request
+  internal: () => 'Something went wrong on our side. Try again in a moment.',
+  server_unreachable: () => 'We could not reach Rambla. Check your connection and try again.',
+  unknown_action: () => 'This version of Rambla is out of date. Update the app and try again.',
+  invalid_input: ({ reason }) => reason,
+  unauthenticated: () => 'Sign in again to continue.',
+  email_not_verified: () => 'Your e-mail address is not verified. Sign in with an e-mailed code instead.',
+  profile_required: () => 'Set up your profile first.',
+  account_inactive: () => 'This account is no longer active.',
+  forbidden: () => 'You do not have access to this.',
+  not_found: () => 'This no longer exists.',
+  rate_limited: ({ retryAfterSeconds }) =>
+    `Too many tries. Try again in ${formatDuration(retryAfterSeconds * SECOND_MS)}.`,
+
+  // auth
+  mail_unavailable: () => 'We could not send the e-mail. Check the address and try again.',
+  sign_in_code_expired: () => 'That code has expired or was already used. Ask for a new one.',
+  sign_in_code_locked: () => 'Too many wrong tries. Ask for a new code.',
+  sign_in_code_incorrect: ({ remainingAttemptCount }) =>
+    remainingAttemptCount > 0
+      ? `That code is not right. You have ${formatCount(remainingAttemptCount, 'try', 'tries')} left.`
+      : 'That code is not right, and it was your last try. Ask for a new code.',
+  sign_in_refused: () => 'That sign-in was not accepted. Try again, or use an e-mailed code.',
+
+  // account
+  below_minimum_age: ({ minAgeYears }) =>
+    `You must be at least ${minAgeYears} to use Rambla. Check your birth year.`,
+  profile_exists: () => 'You already have a profile.',
+
+  // photos
+  photo_too_large: ({ maxMegabytes }) => `That photo is over ${maxMegabytes} MB. Choose a smaller one.`,
+  photo_too_many_pixels: ({ maxMegapixels }) =>
+    `That photo is over ${maxMegapixels} megapixels. Choose a smaller one.`,
+  photo_unreadable: () => 'That file is not a photo we can read. Choose a JPEG, PNG or WebP image.',
+  photo_unavailable: () => 'A photo is no longer available. Remove it and add it again.',
+
+  // places
+  place_name_taken: ({ placeName }) => `There is already a place called ${placeName} within 150 m.`,
+};
+
+export function getErrorMessage(error) {
+  const formatMessage = ERROR_MESSAGES[error.code] ?? ERROR_MESSAGES.internal;
+  return formatMessage(error.values);
+}

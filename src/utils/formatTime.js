@@ -1,0 +1,29 @@
+import { formatDeviceTime, formatInTimeZone, MINUTE_MS, SECOND_MS } from '@rambla/domain';
+
+export const TIME_FORMAT = 'HH:mm';
+export const DATE_TIME_FORMAT = 'ddd D MMM, HH:mm';
+
+/** Formats `time` in a place's `timeZone`, and names that zone if its clock differs from the phone's. */
+export function formatPlaceTime(time, timeZone, template) {
+  const text = formatInTimeZone(time, timeZone, template);
+  if (formatInTimeZone(time, timeZone, 'Z') === formatDeviceTime(time, 'Z')) {
+    return text;
+  }
+  // The zones of the open sea have names such as "Etc/GMT+3", whose sign is inverted.
+  const zoneName = timeZone.startsWith('Etc/') ? 'local' : timeZone.split('/').at(-1).replaceAll('_', ' ');
+  return `${text} ${zoneName} time`;
+}
+
+/** Returns "2 h 45 min", rounded up to whole minutes. */
+export function formatDuration(durationMs) {
+  const totalMinutes = Math.max(1, Math.ceil(durationMs / MINUTE_MS));
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}
+
+/** Returns "0:24". */
+export function formatCountdown(durationMs) {
+  const totalSeconds = Math.ceil(durationMs / SECOND_MS);
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
