@@ -14,3 +14,5 @@ export const PORTS = {
 export function getFunctionsOrigin(host) {
   return `http://${host}:${PORTS.functions}/${PROJECT_ID}/us-central1`;
 }
+
+export const PREVIEW_URL = `http://localhost:${PORTS.expo}`;

@@ -1,0 +1,9 @@
+/* A phone draws no focus ring around a text input, and its scroll bars take no width. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,29 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { imagePicker } from './browser/imagePicker.js';
+import { MapCircle, MapMarker, MapView } from './browser/LeafletMap.js';
+import { browserLocation } from './browser/location.js';
+import { loadTileLayers } from './browser/tiles.js';
+import { createEmulatorBackend } from './emulatorBackend.js';
+import { serviceStandIns } from './serviceStandIns.js';
+import { createGeo } from '../../src/platform/geo.js';
+import { showToast } from '../../src/store/overlayStore.js';
+import './browser/preview.css';
+
+export function createDevPlatform() {
+  const backend = createEmulatorBackend({
+    host: window.location.hostname,
+    persistence: browserLocalPersistence,
+  });
+
+  return {
+    backend,
+    MapView,
+    MapMarker,
+    MapCircle,
+    geo: createGeo(backend, loadTileLayers),
+    imagePicker,
+    location: browserLocation,
+    shareText: (text) => showToast(text, 'neutral'),
+    ...serviceStandIns,
+  };
+}

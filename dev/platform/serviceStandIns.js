@@ -1,0 +1,32 @@
+import { requestChoice } from '../../src/store/overlayStore.js';
+import { PEOPLE } from '../seed/people.js';
+
+const socialSignIn = {
+  providerIds: ['google.com', 'apple.com'],
+
+  /** Offers the seeded test accounts. The Auth emulator accepts unsigned JSON as an ID token. */
+  async requestIdToken(providerId) {
+    const options = PEOPLE.filter(({ testAccountNote }) => testAccountNote).map(
+      ({ displayName, testAccountNote, email }) => ({
+        icon: 'person-circle-outline',
+        label: displayName,
+        caption: testAccountNote,
+        email,
+      }),
+    );
+    const account = await requestChoice({ title: 'Choose a test account', options });
+    if (!account) {
+      return null;
+    }
+    return {
+      idToken: JSON.stringify({
+        sub: `${providerId}:${account.email}`,
+        email: account.email,
+        email_verified: true,
+      }),
+    };
+  },
+};
+
+/** Stand-ins for hosted services, on a phone and in a browser alike. */
+export const serviceStandIns = { socialSignIn, crashReporter: { reportError: console.error } };
