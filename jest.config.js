@@ -1,7 +1,7 @@
 // Jest runs CommonJS, so these plugins convert what only ES modules have.
 const ES_MODULE_PLUGINS = ['@babel/plugin-transform-dynamic-import', 'babel-plugin-transform-import-meta'];
 
-const SERVER_ES_MODULE_PACKAGES = ['kdbush', 'geokdbush', 'tinyqueue', 'country-to-currency'];
+const SERVER_ES_MODULE_PACKAGES = ['@rapideditor', 'kdbush', 'geokdbush', 'tinyqueue', 'country-to-currency'];
 const APP_SOURCE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -52,10 +52,10 @@ export default {
   projects: [
     {
       displayName: 'server',
-      testMatch: ['<rootDir>/__tests__/{domain,functions,rules}/**/*.test.js'],
+      testMatch: ['<rootDir>/__tests__/{domain,functions,rules,utils}/**/*.test.js'],
       setupFiles: ['<rootDir>/__tests__/support/isolateProject.js'],
       transform: {
-        '\\.js$': [
+        '\\.m?js$': [
           'babel-jest',
           { plugins: [...ES_MODULE_PLUGINS, '@babel/plugin-transform-modules-commonjs'] },
         ],

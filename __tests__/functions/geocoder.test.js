@@ -2,11 +2,6 @@ import { getDistanceMeters } from '@rambla/domain';
 import fc from 'fast-check';
 import { createGeocoder } from '../../functions/src/geo/geocoder.js';
 
-// This is the real package, loaded by Node: it ships only an .mjs file, which Jest does not transform.
-jest.mock('@rapideditor/country-coder', () =>
-  process.getBuiltinModule('node:module').createRequire(__filename)('@rapideditor/country-coder'),
-);
-
 const MONTEVIDEO = { lat: -34.9065, lng: -56.1998 };
 
 const geocoder = createGeocoder();

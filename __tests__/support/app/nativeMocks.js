@@ -13,3 +13,9 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('expo-linking', () => ({
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+  openSettings: jest.fn(),
+  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+}));

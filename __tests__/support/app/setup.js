@@ -1,3 +1,26 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
+// A cold function of the emulator can take many seconds on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The cache's garbage collection timers must not keep the process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
+// The test renderer has no native view handles, about which every bottom sheet warns.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") {
+    logWarning(message, ...details);
+  }
+};
+
+// Listeners deliver data at any time, so updates outside act() are expected here.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,94 @@
+import { DomainError } from '@rambla/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { getFunctionsOrigin, LOOPBACK_HOST } from '../../dev/settings.js';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  selectTab,
+  signInWithCode,
+} from '../support/app/interactions.js';
+import { launchApp } from '../support/app/launchApp.js';
+import { createAuthUser, createUser } from '../support/factories/account.js';
+import { createImage } from '../support/factories/photos.js';
+import { createCheckIn, createPlace } from '../support/factories/places.js';
+import { readRecord } from '../support/server.js';
+
+test('a link that arrives before sign-in opens afterwards', async () => {
+  const [user, place] = await Promise.all([createUser(), createPlace({ name: 'Terraza Sur' })]);
+  await launchApp({ link: `rambla://places/${place.id}` });
+
+  await signInWithCode(user.email);
+
+  expect(await screen.findByRole('heading', { name: 'Terraza Sur' })).toBeOnTheScreen();
+});
+
+test('a refused social sign-in shows the reason', async () => {
+  const requestIdToken = () => Promise.reject(new DomainError('sign_in_refused'));
+  await launchApp({ adapters: { socialSignIn: { providerIds: ['apple.com'], requestIdToken } } });
+
+  await pressButton('Continue with Apple');
+
+  expect(await screen.findByText(/That sign-in was not accepted/)).toBeOnTheScreen();
+});
+
+test('a refused profile keeps what was typed', async () => {
+  await launchApp({ user: await createAuthUser() });
+  await fillField('Display name', 'Leo');
+  await fillField('Birth year', String(new Date().getFullYear() - 5));
+  await pressControl('checkbox', 'I accept the terms of use');
+
+  await pressButton('Save and continue');
+
+  expect(await screen.findByText(/You must be at least 13/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Leo');
+});
+
+test('a photo added to the profile is served with immutable cache headers', async () => {
+  const user = await createUser();
+  const base64 = (await createImage().jpeg().toBuffer()).toString('base64');
+  await launchApp({ user, adapters: { imagePicker: { pickImages: async () => [{ base64 }] } } });
+  await selectTab('Profile');
+  await pressButton('Edit profile');
+
+  await pressButton('Add photo');
+  await screen.findByRole('button', { name: 'Remove photo' });
+  await pressButton('Save');
+  await screen.findByText('Profile saved.');
+
+  const { photoUrl } = await readRecord(`users/${user.id}`);
+  const response = await fetch(`${getFunctionsOrigin(LOOPBACK_HOST)}${photoUrl}/thumbnail`);
+  expect(response.headers.get('Cache-Control')).toBe('private, max-age=31536000, immutable');
+});
+
+test('signing out removes the user and their places from the phone', async () => {
+  const [user, place] = await Promise.all([createUser(), createPlace({ name: 'Terraza Sur' })]);
+  await createCheckIn(user, place);
+  await launchApp({ user });
+  await screen.findByText('Terraza Sur');
+
+  await selectTab('Profile');
+  await pressButton('Settings');
+  await pressButton('Sign out');
+  await pressButton('Sign out of this phone');
+  await screen.findByLabelText('E-mail');
+
+  const storedText = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(storedText).not.toMatch(new RegExp(`${user.id}|Terraza Sur`));
+});
+
+test('a rendering error is reported and offers to start again', async () => {
+  const error = new Error('MapView failed');
+  const crashReporter = { reportError: jest.fn() };
+  function MapView() {
+    throw error;
+  }
+  const consoleError = jest.spyOn(console, 'error').mockReturnValue();
+
+  await launchApp({ user: await createUser(), adapters: { MapView, crashReporter } });
+
+  expect(await screen.findByRole('button', { name: 'Start again' })).toBeOnTheScreen();
+  expect(crashReporter.reportError).toHaveBeenCalledWith(error);
+  consoleError.mockRestore();
+});
