@@ -16,6 +16,19 @@ service cloud.firestore {
       return request.auth != null && getCaller().status == 'active';
     }
 
+    function hasRole(role) {
+      return isMember() && role in getCaller().roles;
+    }
+
+    function getConversation(conversationId) {
+      return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
+    }
+
+    // A group's conversation has the id of the group, so this also tests membership of a group.
+    function isInConversation(conversationId) {
+      return request.auth.uid in getConversation(conversationId).memberIds;
+    }
+
     // account
 
     match /users/{userId} {
@@ -45,6 +58,99 @@ service cloud.firestore {
     match /presences/{checkInId} {
       allow list: if isMember()
         && (resource.data.placeId.size() > 0 || resource.data.gridCellId.size() > 0);
+    }
+
+    // timeline
+
+    // As with presences, a query must name a place: a user's posts show where they have been.
+    match /timelinePosts/{postId} {
+      allow list: if isMember() && resource.data.hidden == false && resource.data.placeId.size() > 0;
+      allow list: if isMember() && isUser(resource.data.authorId);
+    }
+
+    // groups
+
+    match /groups/{groupId} {
+      allow read: if isMember();
+
+      match /memberships/{userId} {
+        function getGroup() {
+          return get(/databases/$(database)/documents/groups/$(groupId)).data;
+        }
+
+        allow get: if isMember() && isUser(userId);
+        allow list: if isMember() && isUser(getGroup().hostId);
+        allow list: if isMember() && resource.data.state == 'member'
+          && (getGroup().privacy == 'public' || isInConversation(groupId));
+      }
+    }
+
+    match /{path=**}/memberships/{userId} {
+      allow list: if isMember() && isUser(resource.data.userId);
+    }
+
+    // chat
+
+    match /conversations/{conversationId} {
+      allow read: if isMember() && request.auth.uid in resource.data.memberIds;
+    }
+
+    match /messages/{messageId} {
+      // size() counts UTF-16 code units, so this bounds the app's limit of 1,000 graphemes from above.
+      function isValidMessage(message) {
+        return message.keys().hasOnly(['conversationId', 'senderId', 'body', 'photoUrl', 'replyToId', 'isDeleted', 'sentAt'])
+          && isUser(message.senderId)
+          && message.sentAt == request.time
+          && message.isDeleted == false
+          && message.body is string && message.body.size() <= 16000
+          && (message.photoUrl == null ? message.body.size() > 0 : message.photoUrl.matches('/servePhoto/[0-9a-f]{32}'))
+          && (message.replyToId == null || isUuid(message.replyToId));
+      }
+
+      function isUuid(id) {
+        return id.matches('[0-9a-f][0-9a-f-]{35}');
+      }
+
+      function hasBlockWith(userIds) {
+        let account = get(/databases/$(database)/documents/users/$(request.auth.uid)/private/account).data;
+        return userIds.hasAny(account.blockedUserIds) || userIds.hasAny(account.blockedByUserIds);
+      }
+
+      // A request takes one message, because the server has chosen its id.
+      function canSendTo(conversation) {
+        return request.auth.uid in conversation.memberIds
+          && (conversation.kind == 'group' || !hasBlockWith(conversation.participantIds))
+          && (conversation.state == 'open'
+            || (conversation.request.messageId == messageId && !isUser(conversation.request.recipientId)));
+      }
+
+      allow read: if isMember() && isInConversation(resource.data.conversationId);
+      allow create: if isMember() && isUuid(messageId) && isValidMessage(request.resource.data)
+        && canSendTo(getConversation(request.resource.data.conversationId));
+    }
+
+    match /users/{userId}/private/chatState {
+      allow get: if isUser(userId);
+      allow create, update: if isMember() && isUser(userId)
+        && request.resource.data.keys().hasOnly(['readCounts', 'mutes']);
+    }
+
+    // moderation
+
+    match /reports/{reportId} {
+      allow list: if hasRole('admin');
+    }
+
+    // notifications
+
+    match /users/{userId}/notifications/{notificationId} {
+      allow list: if isMember() && isUser(userId);
+    }
+
+    match /users/{userId}/private/notificationSettings {
+      allow get: if isUser(userId);
+      allow create, update: if isMember() && isUser(userId)
+        && request.resource.data.keys().hasOnly(['social', 'lastReadAt']);
     }
   }
 }

@@ -14,7 +14,17 @@ function getRequiredValue(parameter) {
   return value;
 }
 
-export const { account, auth, checkIns, photos, places, runMinuteJobs, servePhoto } = createFunctions({
+export const {
+  account,
+  auth,
+  checkIns,
+  onMessageCreated,
+  photos,
+  places,
+  runMinuteJobs,
+  servePhoto,
+  social,
+} = createFunctions({
   secrets: [smtpUrl, hmacSecret],
   createDependencies: () => ({
     hmacSecret: getRequiredValue(hmacSecret),

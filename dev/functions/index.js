@@ -1,7 +1,17 @@
 import { createDevDependencies } from './dependencies.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
 
-export const { account, auth, checkIns, photos, places, runMinuteJobs, servePhoto } = createFunctions({
+export const {
+  account,
+  auth,
+  checkIns,
+  onMessageCreated,
+  photos,
+  places,
+  runMinuteJobs,
+  servePhoto,
+  social,
+} = createFunctions({
   secrets: [],
   createDependencies: createDevDependencies,
 });

@@ -1,7 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { processMessage } from './chat/processMessage.js';
 import { createContext } from './core/createContext.js';
 import { handleCallableRequest } from './core/handleCallableRequest.js';
 import { runJobs } from './core/jobs.js';
@@ -27,6 +29,10 @@ export function createFunctions({ secrets, createDependencies }) {
     ...Object.fromEntries(callables),
     servePhoto: onRequest({ cors: true }, (request, response) =>
       sendPhotoResponse(getFirestore(app), request, response),
+    ),
+    onMessageCreated: onDocumentCreated(
+      { document: 'messages/{messageId}', retry: true, secrets },
+      ({ params }) => processMessage(createInvocationContext(), params),
     ),
     runMinuteJobs: onSchedule({ schedule: 'every 1 minutes', secrets }, () =>
       runJobs(createInvocationContext(), MINUTE_JOBS),

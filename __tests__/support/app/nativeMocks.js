@@ -13,6 +13,7 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
   clearInitialURL: jest.fn(),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { runAction, server } from '../server.js';
+import { db, runAction, server } from '../server.js';
 
 export function generateEmail() {
   return `${randomUUID()}@example.com`;
@@ -28,4 +28,10 @@ export async function createUser({ email, ...profileOverrides } = {}) {
   const profile = buildProfileInput(profileOverrides);
   await runAction(authUser, 'createProfile', profile);
   return { ...authUser, displayName: profile.displayName };
+}
+
+export async function createUserWithRole(role, profileOverrides) {
+  const user = await createUser(profileOverrides);
+  await db.doc(`users/${user.id}`).update({ roles: [role] });
+  return user;
 }

@@ -10,6 +10,13 @@ const PHOTO_URL_PREFIX = '/servePhoto/';
 /** A photo URL is relative to the functions origin; `/thumbnail` or `/full` is appended to fetch it. */
 export const photoUrlSchema = z.string().regex(new RegExp(`^${PHOTO_URL_PREFIX}[0-9a-f]{32}$`));
 
+export function createPhotoUrlsSchema(maxCount) {
+  return z
+    .array(photoUrlSchema)
+    .max(maxCount, `Add at most ${maxCount} photos.`)
+    .overwrite((photoUrls) => [...new Set(photoUrls)]);
+}
+
 export const uploadPhotoSchema = z.object({ base64: z.string().min(1) });
 
 export function formatPhotoUrl(photoId) {

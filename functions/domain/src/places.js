@@ -66,5 +66,5 @@ export const searchLocationsSchema = z.object({
 });
 
 export function canEditPlace(place, userId) {
-  return place.createdBy === userId;
+  return place.createdBy === userId || place.operatorIds.includes(userId);
 }

@@ -29,6 +29,8 @@ export async function createProfile(context, { displayName, photoUrl, interests,
       showOnDisplay: false,
       termsAcceptedAt: now,
       lastCheckIn: null,
+      blockedUserIds: [],
+      blockedByUserIds: [],
     });
   });
 }

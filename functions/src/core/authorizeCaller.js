@@ -8,9 +8,9 @@ import { getUserRef } from '../account/references.js';
  *
  * - `public`: anyone; adds nothing.
  * - `authenticated`: a user with a verified e-mail address, with or without a profile; adds `userId`.
- * - `member`: a user with an active profile; adds `userId` and `user`.
+ * - `member`: a user with an active profile, and with `role` if that is given; adds `userId` and `user`.
  */
-export async function authorizeCaller(db, requestAuth, callers) {
+export async function authorizeCaller(db, requestAuth, { callers, role }) {
   if (callers.includes('public')) {
     return {};
   }
@@ -27,6 +27,9 @@ export async function authorizeCaller(db, requestAuth, callers) {
   }
   if (!user && !callers.includes('authenticated')) {
     throw new DomainError('profile_required');
+  }
+  if (role && !user.roles.includes(role)) {
+    throw new DomainError('forbidden');
   }
   return { userId: requestAuth.uid, user };
 }

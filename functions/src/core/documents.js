@@ -19,7 +19,7 @@ function convertTimestamps(value) {
   return value;
 }
 
-export function convertToRecord(snapshot) {
+function convertToRecord(snapshot) {
   return snapshot.exists ? { id: snapshot.id, ...convertTimestamps(snapshot.data()) } : null;
 }
 
@@ -44,19 +44,33 @@ export async function listDocuments(query, transaction) {
   return snapshot.docs.map(convertToRecord);
 }
 
-/** Calls `addWrites(batch, snapshot)` for every match of `query`, and commits one batch for each page. */
-export async function writeInBatches(query, addWrites) {
+async function forEachPage(query, processPage) {
   let pageQuery = query.limit(PAGE_SIZE);
   while (pageQuery) {
-    const page = await pageQuery.get();
-    if (page.empty) {
-      return;
+    const { docs: snapshots } = await pageQuery.get();
+    if (snapshots.length > 0) {
+      await processPage(snapshots);
     }
-    const batch = query.firestore.batch();
-    page.forEach((snapshot) => addWrites(batch, snapshot));
-    await batch.commit();
-    pageQuery = page.size === PAGE_SIZE ? pageQuery.startAfter(page.docs.at(-1)) : null;
+    pageQuery = snapshots.length === PAGE_SIZE ? pageQuery.startAfter(snapshots.at(-1)) : null;
   }
+}
+
+/** Awaits `processRecord(record)` for every match of `query`, one at a time. */
+export function forEachDocument(query, processRecord) {
+  return forEachPage(query, async (snapshots) => {
+    for (const snapshot of snapshots) {
+      await processRecord(convertToRecord(snapshot));
+    }
+  });
+}
+
+/** Calls `addWrites(batch, snapshot)` for every match of `query`, and commits one batch for each page. */
+export function writeInBatches(query, addWrites) {
+  return forEachPage(query, (snapshots) => {
+    const batch = query.firestore.batch();
+    snapshots.forEach((snapshot) => addWrites(batch, snapshot));
+    return batch.commit();
+  });
 }
 
 export function deleteDocuments(query) {

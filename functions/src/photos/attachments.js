@@ -1,24 +1,19 @@
 import { DomainError, parsePhotoId } from '@rambla/domain';
+import { compact, difference } from 'es-toolkit/array';
 import { getPhotoFileRef, getPhotoRef, PHOTO_SIZE_NAMES } from './references.js';
 import { getDocument } from '../core/documents.js';
 
-/**
- * Changes a record's photos from `previousUrls` to `nextUrls`; null entries are ignored. Each added photo
- * must be an unattached upload of the caller, so a photo belongs to one record. Removed photos are deleted.
- *
- * It reads and then writes: call it after the transaction's last read and before its first write.
- */
-export async function replacePhotos({ db, userId, now }, transaction, { previousUrls, nextUrls }) {
-  const addedRefs = listPhotoIdsNotIn(nextUrls, previousUrls).map((photoId) => getPhotoRef(db, photoId));
-  const addedPhotos = await Promise.all(addedRefs.map((photoRef) => getDocument(transaction, photoRef)));
-  const isAttachable = (photo) =>
-    photo?.ownerId === userId && photo.expiresAt !== null && photo.expiresAt > now;
-  if (!addedPhotos.every(isAttachable)) {
-    throw new DomainError('photo_unavailable');
-  }
+export function getPhoto(db, reader, photoUrl) {
+  return getDocument(reader, getPhotoRef(db, parsePhotoId(photoUrl)));
+}
 
-  addedRefs.forEach((photoRef) => transaction.update(photoRef, { expiresAt: null }));
-  listPhotoIdsNotIn(previousUrls, nextUrls).forEach((photoId) => deletePhoto(db, transaction, photoId));
+/** Only an unattached upload of `userId` can be attached, so a photo belongs to one record. */
+export function isPhotoAttachable(photo, userId, now) {
+  return photo?.ownerId === userId && photo.expiresAt !== null && photo.expiresAt > now;
+}
+
+export function attachPhoto(db, transaction, photoUrl) {
+  transaction.update(getPhotoRef(db, parsePhotoId(photoUrl)), { expiresAt: null });
 }
 
 /** Adds the deletion of a photo and its files to `writer`, a Transaction or WriteBatch. */
@@ -27,6 +22,20 @@ export function deletePhoto(db, writer, photoId) {
   PHOTO_SIZE_NAMES.forEach((sizeName) => writer.delete(getPhotoFileRef(db, photoId, sizeName)));
 }
 
-function listPhotoIdsNotIn(photoUrls, excludedUrls) {
-  return photoUrls.filter((photoUrl) => photoUrl && !excludedUrls.includes(photoUrl)).map(parsePhotoId);
+/**
+ * Changes a record's photos from `previousUrls` to `nextUrls`; null entries are ignored. Added photos must be
+ * attachable by the caller, and removed photos are deleted.
+ *
+ * It reads and then writes: call it after the transaction's last read and before its first write.
+ */
+export async function replacePhotos({ db, userId, now }, transaction, { previousUrls, nextUrls }) {
+  const addedUrls = compact(difference(nextUrls, previousUrls));
+  const removedUrls = compact(difference(previousUrls, nextUrls));
+  const addedPhotos = await Promise.all(addedUrls.map((photoUrl) => getPhoto(db, transaction, photoUrl)));
+  if (!addedPhotos.every((photo) => isPhotoAttachable(photo, userId, now))) {
+    throw new DomainError('photo_unavailable');
+  }
+
+  addedUrls.forEach((photoUrl) => attachPhoto(db, transaction, photoUrl));
+  removedUrls.forEach((photoUrl) => deletePhoto(db, transaction, parsePhotoId(photoUrl)));
 }

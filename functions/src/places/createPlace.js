@@ -25,6 +25,7 @@ export async function createPlace(context, { name, category, photoUrl, lat, lng 
       searchCellId: getGridCellId(point, LOCAL_SEARCH_RADIUS_METERS),
       category,
       photoUrl,
+      operatorIds: [],
       createdBy: userId,
       createdAt: now,
     });

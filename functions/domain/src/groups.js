@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema } from './schemas.js';
+
+export const MAX_GROUP_DEPTH = 5;
+export const MAX_GROUP_MEMBER_COUNT = 1000;
+
+const groupDetailsSchema = z.object({
+  name: createTextSchema({ maxLength: 50, requiredMessage: 'Enter a name for the group.' }),
+  description: createTextSchema({ maxLength: 300, isMultiline: true }),
+});
+
+export const groupIdSchema = z.object({ groupId: idSchema });
+
+export const groupMemberSchema = groupIdSchema.extend({ memberId: idSchema });
+
+export const createGroupSchema = groupDetailsSchema.extend({
+  placeId: idSchema,
+  parentId: idSchema.nullable(),
+  privacy: z.enum(['public', 'private']),
+});
+
+export const updateGroupSchema = groupDetailsSchema.extend(groupIdSchema.shape);

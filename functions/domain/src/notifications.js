@@ -1,0 +1,11 @@
+/** The settings switch that governs each notification type. `account` has no switch. */
+export const NOTIFICATION_CATEGORIES = {
+  group_join_requested: 'social',
+  group_join_approved: 'social',
+  group_handed_over: 'social',
+  chat_request_accepted: 'social',
+  post_needs_review: 'account',
+  content_removed: 'account',
+};
+
+export const DEFAULT_NOTIFICATION_SETTINGS = { social: true };

@@ -1,0 +1,40 @@
+import { getDistanceMeters, isPresenceActive, NEARBY_RADIUS_METERS } from '@rambla/domain';
+import { getAccountRef } from '../account/references.js';
+import { getVisitorRef } from '../checkIns/visitors.js';
+import { getDocument, getRequiredDocument, listDocuments } from '../core/documents.js';
+
+const MAX_CHECKED_GROUP_COUNT = 200;
+
+/** Returns true if `otherUserId` is present, nearby or a past visitor at the caller's current check-in. */
+async function isInCallerPeople({ db, now }, { lastCheckIn }, otherUserId) {
+  if (!isPresenceActive(lastCheckIn, now)) {
+    return false;
+  }
+  const [visitor, { lastCheckIn: otherCheckIn }] = await Promise.all([
+    getDocument(db, getVisitorRef(db, lastCheckIn.placeId, otherUserId)),
+    getRequiredDocument(db, getAccountRef(db, otherUserId)),
+  ]);
+  const isOtherVisible = isPresenceActive(otherCheckIn, now) && !otherCheckIn.isPrivate;
+  return (
+    visitor !== null ||
+    (isOtherVisible && getDistanceMeters(lastCheckIn, otherCheckIn) <= NEARBY_RADIUS_METERS)
+  );
+}
+
+async function hasSharedGroup({ db, userId }, otherUserId) {
+  const groupConversations = await listDocuments(
+    db
+      .collection('conversations')
+      .where('memberIds', 'array-contains', userId)
+      .where('kind', '==', 'group')
+      .limit(MAX_CHECKED_GROUP_COUNT),
+  );
+  return groupConversations.some(({ memberIds }) => memberIds.includes(otherUserId));
+}
+
+/** Returns the state in which the caller, who owns `account`, may start a conversation, or null if they may not. */
+export async function getPermittedState(context, account, otherUserId) {
+  const canRequest =
+    (await isInCallerPeople(context, account, otherUserId)) || (await hasSharedGroup(context, otherUserId));
+  return canRequest ? 'requested' : null;
+}

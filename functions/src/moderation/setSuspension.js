@@ -1,0 +1,21 @@
+import { DomainError } from '@rambla/domain';
+import { getUserRef } from '../account/references.js';
+import { endCheckIn } from '../checkIns/endCheckIn.js';
+import { getRequiredDocument } from '../core/documents.js';
+
+/** Suspends or reinstates an account. The rules and every action refuse a suspended one. */
+export async function setSuspension(context, { otherUserId, isSuspended }) {
+  const userRef = getUserRef(context.db, otherUserId);
+
+  await context.db.runTransaction(async (transaction) => {
+    const { roles, status } = await getRequiredDocument(transaction, userRef);
+    if (roles.includes('admin') || status === 'deleted') {
+      throw new DomainError('forbidden');
+    }
+    transaction.update(userRef, { status: isSuspended ? 'suspended' : 'active' });
+  });
+
+  if (isSuspended) {
+    await endCheckIn({ ...context, userId: otherUserId });
+  }
+}

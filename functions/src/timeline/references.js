@@ -1,0 +1,3 @@
+export function getPostRef(db, postId) {
+  return db.collection('timelinePosts').doc(postId);
+}
