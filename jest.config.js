@@ -12,6 +12,8 @@ const APP_SOURCE_PACKAGES = [
   '@shopify',
   '@gorhom',
   'react-error-boundary',
+  'supercluster',
+  'kdbush',
   'standard-navigation',
 ];
 

@@ -7,6 +7,7 @@ export const PORTS = {
   auth: firebaseConfig.emulators.auth.port,
   firestore: firebaseConfig.emulators.firestore.port,
   functions: firebaseConfig.emulators.functions.port,
+  hub: firebaseConfig.emulators.hub.port,
   smtp: 2525,
   expo: 8081,
 };

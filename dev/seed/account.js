@@ -1,10 +1,11 @@
 import { PEOPLE } from './people.js';
 import { backdateMinutes, createByHandle, uploadSeedPhoto } from './support.js';
+import { grantRole } from '../../functions/src/account/roles.js';
 
 const ACCOUNT_AGE_MINUTES = 90 * 24 * 60;
 
-export function seedUsers(server) {
-  return createByHandle(PEOPLE, async ({ displayName, email, photoName, interests }) => {
+export async function seedUsers(server) {
+  const users = await createByHandle(PEOPLE, async ({ displayName, email, photoName, interests }) => {
     const { uid } = await server.auth.createUser({ email, emailVerified: true });
     const user = { id: uid };
     const photoUrl = await uploadSeedPhoto(server, user, photoName);
@@ -12,4 +13,10 @@ export function seedUsers(server) {
     await server.runAction(user, 'createProfile', profile, backdateMinutes(ACCOUNT_AGE_MINUTES));
     return user;
   });
+
+  const { db } = server;
+  await db.runTransaction(async (transaction) =>
+    grantRole(db, transaction, { userId: users.carla.id, role: 'admin' }),
+  );
+  return users;
 }

@@ -36,7 +36,7 @@ export const PEOPLE = [
   definePerson('Camila Duarte', 'books tango'),
   definePerson('Nicolás Prado', 'football cooking'),
   definePerson('Andrés Molina', 'vinyl coffee cinema live_music'),
-  definePerson('Carla Núñez', 'hiking pets running'),
+  definePerson('Carla Núñez', 'hiking pets running', 'An admin'),
   definePerson('Elena Bravo', 'travel wine cooking'),
   definePerson('Facundo Leal', 'football beach cycling'),
   definePerson('Gonzalo Vera', 'football vinyl'),

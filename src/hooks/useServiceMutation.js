@@ -1,10 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { usePlatform } from './usePlatform.js';
-import { showToast } from '../store/overlayStore.js';
+import { requestConfirmation, showToast } from '../store/overlayStore.js';
 import { getErrorMessage } from '../utils/errorMessages.js';
 
 /**
- * Returns a mutation that runs `operation(backend, input)`.
+ * Returns a mutation that runs `operation(backend, input)`. Its `confirmAndMutate(question, input)` first asks
+ * the user about a step that cannot be undone. Other options than these go to useMutation:
  *
  * - `invalidates`: names of the service queries that a success outdates.
  * - `successMessage`: a toast for a success.
@@ -12,13 +13,12 @@ import { getErrorMessage } from '../utils/errorMessages.js';
  */
 export function useServiceMutation(
   operation,
-  { invalidates = [], successMessage, hasInlineError, mutationKey } = {},
+  { invalidates = [], successMessage, hasInlineError, ...mutationOptions } = {},
 ) {
   const { backend } = usePlatform();
   const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationKey,
+  const mutation = useMutation({
     mutationFn: (input) => operation(backend, input),
     onSuccess() {
       invalidates.forEach((queryName) => queryClient.invalidateQueries({ queryKey: [queryName] }));
@@ -31,5 +31,13 @@ export function useServiceMutation(
         showToast(getErrorMessage(error), 'danger');
       }
     },
+    ...mutationOptions,
   });
+
+  async function confirmAndMutate(question, input, callbacks) {
+    if (await requestConfirmation({ isDestructive: true, ...question })) {
+      mutation.mutate(input, callbacks);
+    }
+  }
+  return { ...mutation, confirmAndMutate };
 }

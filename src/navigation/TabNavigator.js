@@ -1,13 +1,30 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from './TabBar.js';
 import { useIncomingLinks } from './useIncomingLinks.js';
+import { useUnreadMessageCount } from '../hooks/chat/useConversations.js';
+import { useOutboxRecovery } from '../hooks/chat/useOutbox.js';
+import {
+  useNotificationSettings,
+  useUnreadNotificationCount,
+} from '../hooks/notifications/useNotifications.js';
 import { ProfileScreen } from '../screens/account/ProfileScreen.js';
+import { ChatsScreen } from '../screens/chat/ChatsScreen.js';
 import { HomeMapScreen } from '../screens/places/HomeMapScreen.js';
 
 const Tab = createBottomTabNavigator();
 
+function useChatsBadgeCount() {
+  const messageCount = useUnreadMessageCount();
+  const notificationCount = useUnreadNotificationCount();
+  return useNotificationSettings()?.social ? messageCount + notificationCount : notificationCount;
+}
+
+/** It is mounted for as long as a member is signed in, so it also runs the member's background work. */
 export function TabNavigator() {
+  const chatsBadgeCount = useChatsBadgeCount();
+
   useIncomingLinks();
+  useOutboxRecovery();
 
   return (
     <Tab.Navigator
@@ -15,6 +32,11 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Map" component={HomeMapScreen} options={{ icon: 'map-outline' }} />
+      <Tab.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={{ icon: 'chatbubbles-outline', tabBarBadge: chatsBadgeCount }}
+      />
       <Tab.Screen name="Profile" component={ProfileScreen} options={{ icon: 'person-outline' }} />
     </Tab.Navigator>
   );

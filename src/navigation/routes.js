@@ -8,10 +8,21 @@ import { AccountInactiveScreen } from '../screens/auth/AccountInactiveScreen.js'
 import { SessionLoadingScreen } from '../screens/auth/SessionLoadingScreen.js';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
+import { ChatRequestsScreen } from '../screens/chat/ChatRequestsScreen.js';
+import { ChatScreen } from '../screens/chat/ChatScreen.js';
+import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen.js';
+import { EditGroupScreen } from '../screens/groups/EditGroupScreen.js';
+import { GroupScreen } from '../screens/groups/GroupScreen.js';
+import { BlockedUsersScreen } from '../screens/moderation/BlockedUsersScreen.js';
+import { PostReviewScreen } from '../screens/moderation/PostReviewScreen.js';
+import { ReportsScreen } from '../screens/moderation/ReportsScreen.js';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen.js';
+import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen.js';
 import { CreatePlaceScreen } from '../screens/places/CreatePlaceScreen.js';
 import { EditPlaceScreen } from '../screens/places/EditPlaceScreen.js';
 import { PlaceScreen } from '../screens/places/PlaceScreen.js';
 import { SearchScreen } from '../screens/places/SearchScreen.js';
+import { CreatePostScreen } from '../screens/timeline/CreatePostScreen.js';
 
 // Not a native modal: on iOS that would cover the sheets, toasts and offline banner.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom' };
@@ -28,6 +39,18 @@ const MEMBER_ROUTES = {
   EditPlace: { component: EditPlaceScreen, options: MODAL_OPTIONS },
   Place: { component: PlaceScreen },
   Search: { component: SearchScreen, options: { animation: 'fade' } },
+
+  PhotoViewer: { component: PhotoViewerScreen, options: { animation: 'fade' } },
+  CreatePost: { component: CreatePostScreen, options: MODAL_OPTIONS },
+  Group: { component: GroupScreen },
+  CreateGroup: { component: CreateGroupScreen, options: MODAL_OPTIONS },
+  EditGroup: { component: EditGroupScreen, options: MODAL_OPTIONS },
+  Chat: { component: ChatScreen },
+  ChatRequests: { component: ChatRequestsScreen },
+  Notifications: { component: NotificationsScreen },
+  BlockedUsers: { component: BlockedUsersScreen },
+  PostReview: { component: PostReviewScreen },
+  Reports: { component: ReportsScreen },
 };
 
 /** The stack's routes for each session status. The first of each is its initial route. */

@@ -23,6 +23,7 @@ export const SIZES = {
   avatarLarge: 88,
   avatarHuge: 148,
   thumbnail: 56,
+  draftPhoto: 78,
 };
 
 export const DURATIONS_MS = { short: 160, medium: 260 };

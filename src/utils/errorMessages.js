@@ -14,6 +14,7 @@ export const ERROR_MESSAGES = {
   profile_required: () => 'Set up your profile first.',
   account_inactive: () => 'This account is no longer active.',
   forbidden: () => 'You do not have access to this.',
+  state_changed: () => 'This has changed in the meantime. Check it and try again.',
   not_found: () => 'This no longer exists.',
   rate_limited: ({ retryAfterSeconds }) =>
     `Too many tries. Try again in ${formatDuration(retryAfterSeconds * SECOND_MS)}.`,
@@ -42,6 +43,15 @@ export const ERROR_MESSAGES = {
 
   // places
   place_name_taken: ({ placeName }) => `There is already a place called ${placeName} within 150 m.`,
+  not_present: () => 'You need to be checked in at this place.',
+
+  // groups and chat
+  group_full: ({ maxMemberCount }) => `This group is full: it has ${formatCount(maxMemberCount, 'member')}.`,
+  group_too_deep: ({ maxDepth }) => `Groups nest at most ${maxDepth} levels deep.`,
+  removed_from_group: () => 'The host removed you from this group.',
+  user_unavailable: () => 'This person is not available.',
+  chat_not_allowed: () =>
+    'You can message people listed at the place where you are checked in, and anyone with whom you share a group, match, order or booking.',
 };
 
 export function getErrorMessage(error) {

@@ -1,6 +1,9 @@
 import { INTEREST_LABELS, sliceGraphemes } from '@rambla/domain';
 
-export const SEPARATOR = ' · ';
+/** Joins the truthy `parts` with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
 
 /** Returns `count` with its noun: "1 place", "3 places". */
 export function formatCount(count, singular, plural = `${singular}s`) {
@@ -17,7 +20,7 @@ export function formatDistance(distanceMeters) {
 }
 
 export function formatInterests(interests) {
-  return interests.map((interest) => INTEREST_LABELS[interest]).join(SEPARATOR);
+  return joinDetails(...interests.map((interest) => INTEREST_LABELS[interest]));
 }
 
 /** Splits "Canelones 820, Barrio Sur, Montevideo" into its first part and the rest. */
@@ -27,7 +30,7 @@ export function splitAddress(address) {
 }
 
 export function formatShortAddress(address) {
-  return address.split(', ').slice(0, 2).join(SEPARATOR);
+  return joinDetails(...address.split(', ').slice(0, 2));
 }
 
 export function getInitial(text) {

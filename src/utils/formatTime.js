@@ -1,4 +1,4 @@
-import { formatDeviceTime, formatInTimeZone, MINUTE_MS, SECOND_MS } from '@rambla/domain';
+import { DAY_MS, formatDeviceTime, formatInTimeZone, HOUR_MS, MINUTE_MS, SECOND_MS } from '@rambla/domain';
 
 export const TIME_FORMAT = 'HH:mm';
 export const DATE_TIME_FORMAT = 'ddd D MMM, HH:mm';
@@ -26,4 +26,42 @@ export function formatDuration(durationMs) {
 export function formatCountdown(durationMs) {
   const totalSeconds = Math.ceil(durationMs / SECOND_MS);
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
+
+// The functions below are for what happened to the user, so they use the phone's time zone.
+
+function isSameDeviceDay(firstTime, secondTime) {
+  return formatDeviceTime(firstTime, 'YYYY-MM-DD') === formatDeviceTime(secondTime, 'YYYY-MM-DD');
+}
+
+function formatDate(time, now) {
+  return formatDeviceTime(time, now - time < 300 * DAY_MS ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** Returns "Today", "Yesterday" or the date. */
+export function formatDay(time, now) {
+  if (isSameDeviceDay(time, now)) {
+    return 'Today';
+  }
+  return isSameDeviceDay(time, now - DAY_MS) ? 'Yesterday' : formatDate(time, now);
+}
+
+/** Returns "19:18" for today, "Thu" within a week, else the date. */
+export function formatRecentTime(time, now) {
+  if (isSameDeviceDay(time, now)) {
+    return formatDeviceTime(time, TIME_FORMAT);
+  }
+  return now - time < 6 * DAY_MS ? formatDeviceTime(time, 'ddd') : formatDate(time, now);
+}
+
+/** Returns "now", "8 min" or "3 h" within a day, else the date. */
+export function formatAge(time, now) {
+  const ageMs = now - time;
+  if (ageMs < MINUTE_MS) {
+    return 'now';
+  }
+  if (ageMs < HOUR_MS) {
+    return `${Math.floor(ageMs / MINUTE_MS)} min`;
+  }
+  return ageMs < DAY_MS ? `${Math.floor(ageMs / HOUR_MS)} h` : formatDate(time, now);
 }

@@ -2,7 +2,10 @@ import { idSchema } from '@rambla/domain';
 
 const LINK_PREFIX = 'rambla://';
 
-const ROUTES_BY_COLLECTION = new Map([['places', { name: 'Place', idParam: 'placeId' }]]);
+const ROUTES_BY_COLLECTION = new Map([
+  ['places', { name: 'Place', idParam: 'placeId' }],
+  ['groups', { name: 'Group', idParam: 'groupId' }],
+]);
 
 /** Returns the link that opens the record `recordId` of `collectionName`: rambla://places/abc. */
 export function formatLink(collectionName, recordId) {

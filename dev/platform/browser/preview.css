@@ -7,3 +7,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

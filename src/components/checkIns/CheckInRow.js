@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRemoveVisits } from '../../hooks/checkIns/useCheckIns.js';
 import { usePlace } from '../../hooks/places/usePlaces.js';
-import { requestConfirmation } from '../../store/overlayStore.js';
-import { SEPARATOR } from '../../utils/formatText.js';
+import { joinDetails } from '../../utils/formatText.js';
 import { DATE_TIME_FORMAT, formatPlaceTime } from '../../utils/formatTime.js';
 import { PlaceThumbnail } from '../places/PlacePhoto.js';
 import { IconButton } from '../ui/IconButton.js';
@@ -16,17 +15,14 @@ export function CheckInRow({ checkIn }) {
   const { data: place } = usePlace(placeId);
   const removeVisits = useRemoveVisits();
 
-  async function confirmRemoval() {
-    const isConfirmed = await requestConfirmation({
+  function confirmRemoval() {
+    const question = {
       title: `Remove your visits to ${place.name}?`,
       message:
         'All your check-ins there are deleted, and you are no longer listed among its people. This cannot be undone.',
       confirmLabel: 'Remove my visits',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      removeVisits.mutate({ placeId });
-    }
+    };
+    removeVisits.confirmAndMutate(question, { placeId });
   }
 
   if (!place) {
@@ -41,7 +37,7 @@ export function CheckInRow({ checkIn }) {
     <ListRow
       leading={<PlaceThumbnail place={place} />}
       title={place.name}
-      caption={captionParts.filter(Boolean).join(SEPARATOR)}
+      caption={joinDetails(...captionParts)}
       actions={
         <IconButton
           icon="trash-outline"

@@ -20,7 +20,14 @@ export function PlaceStatusRow({ place, presenceQuery, onCheckIn }) {
           label={activeCheckIn.isPrivate ? 'Private' : 'Checked in'}
         />
       ) : (
-        <Button label="Check in" icon="location-outline" isSmall needsConnection onPress={onCheckIn} />
+        <Button
+          label="Check in"
+          variant="neutral"
+          icon="location-outline"
+          isSmall
+          needsConnection
+          onPress={onCheckIn}
+        />
       )}
     </Row>
   );

@@ -21,11 +21,11 @@ export function Button({
   icon,
   variant = 'accent',
   isSmall,
+  isFlexible,
   isBusy,
   isDisabled,
   needsConnection,
   onPress,
-  style,
 }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
@@ -39,7 +39,7 @@ export function Button({
       aria-busy={isBusy}
       isDisabled={Boolean(isUnavailable || isBusy)}
       onPress={() => onPress()}
-      style={[styles.button, isSmall && styles.small, styles[appearance], style]}
+      style={[styles.button, isSmall && styles.small, isFlexible && styles.flexible, styles[appearance]]}
       pressedStyle={styles.pressed}
     >
       <Row gap="sm" justify="center" style={isBusy && styles.hidden}>
@@ -61,6 +61,7 @@ const createStyles = ({ colors, tones, radii, sizes, spacing }) => ({
     borderRadius: radii.full,
   },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  flexible: { flex: 1 },
   accent: { backgroundColor: colors.accent },
   neutral: { backgroundColor: colors.textPrimary },
   outline: { borderWidth: sizes.hairline, borderColor: colors.border },

@@ -46,7 +46,7 @@ export function ChoiceDialog({ title, options, onResult }) {
         <Column>
           {options.map((option, index) => (
             <ListRow
-              key={option.label}
+              key={index}
               icon={option.icon}
               title={option.label}
               caption={option.caption}

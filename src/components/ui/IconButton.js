@@ -1,3 +1,4 @@
+import { CountBadge } from './Badge.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
@@ -11,22 +12,24 @@ const ICON_COLORS = {
 };
 
 /** A circular button. `floating` is for a map and `onMedia` for a photo. */
-export function IconButton({ icon, label, variant = 'outline', isDisabled, onPress }) {
+export function IconButton({ icon, label, variant = 'outline', badgeCount, isDisabled, onPress }) {
   const styles = useStyles(createStyles);
 
   return (
     <Touchable
-      label={label}
+      label={badgeCount ? `${label}, ${badgeCount} new` : label}
       isDisabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], isDisabled && styles.disabled]}
     >
       <Icon name={icon} color={ICON_COLORS[variant]} />
+      <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );
 }
 
-const createStyles = ({ colors, floatingShadow, radii, sizes }) => ({
+const createStyles = ({ colors, floatingShadow, radii, sizes, spacing }) => ({
+  badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Caption } from './Caption.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Stack.js';
 import { Text } from './Text.js';
@@ -6,14 +7,18 @@ import { Touchable } from './Touchable.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 
 /**
- * A row with `icon` or a `leading` element, a title, a caption and a `trailing` element. With `onPress` it is
- * one control with a chevron, and `touchableProps` go to it. `actions` are separate controls beside that one.
+ * From left to right: `icon` or a `leading` element; `title` with a `titleAccessory` element, over `caption`;
+ * a `value` text or a `trailing` element. With `onPress` all that is one control with a chevron, which gets
+ * `touchableProps`. `actions` are separate controls beside it.
  */
 export function ListRow({
   icon,
   leading,
   title,
+  titleProps,
+  titleAccessory,
   caption,
+  value,
   trailing,
   actions,
   isDestructive,
@@ -29,15 +34,20 @@ export function ListRow({
       {icon && <Icon name={icon} color={isDestructive ? 'dangerText' : 'textSecondary'} />}
       {leading}
       <Column gap="xxs" isFlexible>
-        <Text variant="subtitle" color={isDestructive ? 'dangerText' : 'textPrimary'} numberOfLines={2}>
-          {title}
-        </Text>
-        {Boolean(caption) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {caption}
+        <Row gap="sm">
+          <Text
+            variant="subtitle"
+            color={isDestructive ? 'dangerText' : 'textPrimary'}
+            numberOfLines={2}
+            {...titleProps}
+          >
+            {title}
           </Text>
-        )}
+          {titleAccessory}
+        </Row>
+        <Caption content={caption} numberOfLines={2} />
       </Column>
+      <Caption content={value} />
       {trailing}
       {onPress && hasChevron && <Icon name="chevron-forward" size="iconSmall" color="textTertiary" />}
     </Row>

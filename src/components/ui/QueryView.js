@@ -3,7 +3,7 @@ import { useIsOffline } from '../../hooks/useConnection.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
 
 /** The state of a `query` that has no data yet: forbidden, offline, failed, or `skeleton` while it loads. */
-export function QueryFallback({ query, skeleton, isCompact }) {
+export function QueryFallback({ query, skeleton, forbiddenMessage, isCompact }) {
   const isOffline = useIsOffline();
   const { error, refetch } = query;
 
@@ -13,7 +13,7 @@ export function QueryFallback({ query, skeleton, isCompact }) {
         icon="lock-closed-outline"
         tone="warning"
         title="No access"
-        message={getErrorMessage(error)}
+        message={forbiddenMessage ?? getErrorMessage(error)}
         isCompact={isCompact}
       />
     );

@@ -1,4 +1,5 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Caption } from './Caption.js';
 import { Column } from './Stack.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { SPACING } from '../../theme/themes.js';
@@ -18,6 +19,10 @@ export function ScreenFooter({ onLayout, children }) {
       {children}
     </Column>
   );
+}
+
+export function FooterNote({ text }) {
+  return <Caption content={text} align="center" />;
 }
 
 const createStyles = ({ colors, sizes, spacing }) => ({

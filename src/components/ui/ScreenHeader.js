@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { Caption } from './Caption.js';
 import { Heading } from './Heading.js';
 import { IconButton } from './IconButton.js';
 import { Column, Row } from './Stack.js';
@@ -30,7 +31,7 @@ export function ScreenHeader({ title, subtitle, action, isModal, buttonVariant }
             {title}
           </Text>
         )}
-        {subtitle}
+        <Caption content={subtitle} numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} />
       </Column>
       <View style={styles.action}>{action}</View>
     </Row>

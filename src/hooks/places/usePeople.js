@@ -8,6 +8,7 @@ import {
   watchPresences,
   watchVisitors,
 } from '../../services/people.service.js';
+import { useWithoutBlocked } from '../moderation/useBlocks.js';
 import { useLiveList } from '../useLiveQuery.js';
 import { useNowAtDeadlines } from '../useNow.js';
 import { useServiceQuery } from '../useServiceQuery.js';
@@ -17,8 +18,9 @@ const NEARBY_PAGE_SIZE = 8;
 const PREVIEW_SIZE = 4;
 const COUNT_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
 
-/** Returns `presences` without the expired ones, and renders again when the next one expires. */
-function useActivePresences(presences) {
+/** Returns the presences of `query` without blocked users and expired ones, and renders again at the next expiry. */
+function useActivePresences(query) {
+  const presences = useWithoutBlocked(query).data;
   const now = useNowAtDeadlines(presences?.map(({ expiresAt }) => expiresAt) ?? []);
   return presences?.filter((presence) => isPresenceActive(presence, now));
 }
@@ -30,17 +32,17 @@ export function usePresentCount(placeId, { isEnabled = true } = {}) {
 }
 
 export function useLatestPresences(placeId) {
-  const { data } = useServiceQuery('latestPresences', listLatestPresences, {
+  const query = useServiceQuery('latestPresences', listLatestPresences, {
     placeId,
     rowLimit: PREVIEW_SIZE,
   });
-  return useActivePresences(data);
+  return useActivePresences(query);
 }
 
 /** The live list of who is at `placeId`, latest first, with its `totalCount`. */
 export function usePresences(placeId) {
   const query = useLiveList('presences', watchPresences, { placeId }, { pageSize: PRESENT_PAGE_SIZE });
-  const data = useActivePresences(query.data);
+  const data = useActivePresences(query);
   const serverCount = usePresentCount(placeId, { isEnabled: query.hasMore });
   return { ...query, data, totalCount: query.hasMore ? serverCount : data?.length };
 }
@@ -54,13 +56,13 @@ export function useNearbyPresences({ id: placeId, lat, lng }) {
     { pageSize: NEARBY_PAGE_SIZE },
   );
   const isNearby = (presence) => getDistanceMeters(center, presence) <= NEARBY_RADIUS_METERS;
-  const data = useActivePresences(query.data)?.filter(isNearby);
+  const data = useActivePresences(query)?.filter(isNearby);
   return { ...query, data, totalCount: query.hasMore ? undefined : data?.length };
 }
 
 /** The visitors of `placeId` who are not in `presenceQuery`, by name. */
 export function usePastVisitors(placeId, presenceQuery) {
-  const query = useLiveList('visitors', watchVisitors, { placeId });
+  const query = useWithoutBlocked(useLiveList('visitors', watchVisitors, { placeId }));
   const { data: visitorCount = 0 } = useServiceQuery(
     'visitorCount',
     countVisitors,

@@ -1,14 +1,18 @@
 import { canEditPlace } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
 import { showMenu } from '../../store/overlayStore.js';
-import { useUserId } from '../auth/useSession.js';
+import { useOwnProfile } from '../auth/useSession.js';
 import { useActiveCheckIn, useEndCheckIn } from '../checkIns/useCheckIns.js';
 import { useShareLink } from '../useShareLink.js';
+
+const MODERATOR_ROLES = ['host', 'operator', 'admin'];
 
 /** Returns the function that opens the menu of a place page. */
 export function usePlaceMenu(place) {
   const navigation = useNavigation();
-  const isEditable = canEditPlace(place, useUserId());
+  const { id: userId, roles } = useOwnProfile();
+  const isEditable = canEditPlace(place, userId);
+  const isModerator = roles.some((role) => MODERATOR_ROLES.includes(role));
   const isPresent = useActiveCheckIn()?.placeId === place.id;
   const endCheckIn = useEndCheckIn();
   const shareLink = useShareLink();
@@ -22,6 +26,11 @@ export function usePlaceMenu(place) {
           icon: 'create-outline',
           label: 'Edit place',
           onPress: () => navigation.navigate('EditPlace', { place }),
+        },
+        isModerator && {
+          icon: 'flag-outline',
+          label: 'Review hidden posts',
+          onPress: () => navigation.navigate('PostReview', { placeId: place.id }),
         },
         isPresent && { icon: 'exit-outline', label: 'Check out', onPress: endCheckIn.mutate },
       ],

@@ -1,3 +1,4 @@
+import { WorkTools } from '../../components/account/WorkTools.js';
 import { CheckInRow } from '../../components/checkIns/CheckInRow.js';
 import { Avatar } from '../../components/ui/Avatar.js';
 import { Button } from '../../components/ui/Button.js';
@@ -48,6 +49,7 @@ export function ProfileScreen({ navigation }) {
                 onPress={() => navigation.navigate('EditProfile')}
               />
             </Column>
+            <WorkTools />
             <SectionHeader title="Check-in history" detail="Only you see it" />
           </>
         }

@@ -1,3 +1,4 @@
+import { NotificationSwitches } from '../../components/notifications/NotificationSwitches.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { ScrollContent } from '../../components/ui/ScrollContent.js';
@@ -6,7 +7,6 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl.js';
 import { Column } from '../../components/ui/Stack.js';
 import { useEmail } from '../../hooks/auth/useSession.js';
 import { useSignOut } from '../../hooks/auth/useSignIn.js';
-import { requestConfirmation } from '../../store/overlayStore.js';
 import { setThemePreference, usePreferencesStore } from '../../store/preferencesStore.js';
 
 const THEME_OPTIONS = [
@@ -17,9 +17,8 @@ const THEME_OPTIONS = [
 
 const SIGN_OUT_QUESTION = {
   title: 'Sign out?',
-  message: 'What Rambla keeps on this phone for offline use is removed. Your account stays as it is.',
+  message: 'Offline copies and unsent messages are removed from this phone. Your account stays as it is.',
   confirmLabel: 'Sign out of this phone',
-  isDestructive: true,
 };
 
 export function SettingsScreen({ navigation }) {
@@ -27,15 +26,17 @@ export function SettingsScreen({ navigation }) {
   const email = useEmail();
   const signOut = useSignOut();
 
-  async function confirmSignOut() {
-    if (await requestConfirmation(SIGN_OUT_QUESTION)) {
-      signOut.mutate();
-    }
-  }
-
   return (
     <ScreenLayout title="Settings">
       <ScrollContent>
+        <SectionHeader title="Visibility" />
+        <ListRow
+          icon="ban-outline"
+          title="Blocked people"
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        <SectionHeader title="Notifications" />
+        <NotificationSwitches />
         <SectionHeader title="Theme" />
         <Column hasGutter paddingTop="sm">
           <SegmentedControl
@@ -57,7 +58,7 @@ export function SettingsScreen({ navigation }) {
           caption={email}
           hasChevron={false}
           hasDivider={false}
-          onPress={confirmSignOut}
+          onPress={() => signOut.confirmAndMutate(SIGN_OUT_QUESTION)}
         />
       </ScrollContent>
     </ScreenLayout>

@@ -1,30 +1,33 @@
+import { GroupsTab } from '../../components/groups/GroupsTab.js';
 import { PeopleTab } from '../../components/places/PeopleTab.js';
 import { PlacePage } from '../../components/places/PlacePage.js';
 import { MissingPlaceView, PlaceSkeleton } from '../../components/places/PlaceStates.js';
-import { QueryView } from '../../components/ui/QueryView.js';
-import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
+import { TimelineTab } from '../../components/timeline/TimelineTab.js';
+import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useOpenedPlace } from '../../hooks/places/usePlaces.js';
 
-const TABS = [{ value: 'people', label: 'People', Content: PeopleTab }];
+const TABS = [
+  { value: 'timeline', label: 'Timeline', Content: TimelineTab },
+  { value: 'groups', label: 'Groups', Content: GroupsTab },
+  { value: 'people', label: 'People', Content: PeopleTab },
+];
 
 export function PlaceScreen({ navigation, route }) {
-  const { placeId, tab } = route.params;
+  const { placeId, tab = 'timeline' } = route.params;
   const placeQuery = useOpenedPlace(placeId);
+  const selectedTab = TABS.find(({ value }) => value === tab);
 
-  if (!placeQuery.data) {
-    return (
-      <ScreenLayout>
-        <QueryView query={placeQuery} skeleton={<PlaceSkeleton />} missing={<MissingPlaceView />} />
-      </ScreenLayout>
-    );
-  }
   return (
-    <PlacePage
-      key={placeId}
-      place={placeQuery.data}
-      tabs={TABS}
-      selectedTab={TABS.find(({ value }) => value === tab) ?? TABS[0]}
-      onSelectTab={(tabValue) => navigation.setParams({ tab: tabValue })}
-    />
+    <QueryScreen query={placeQuery} skeleton={<PlaceSkeleton />} missing={<MissingPlaceView />}>
+      {(place) => (
+        <PlacePage
+          key={placeId}
+          place={place}
+          tabs={TABS}
+          selectedTab={selectedTab}
+          onSelectTab={(value) => navigation.setParams({ tab: value })}
+        />
+      )}
+    </QueryScreen>
   );
 }

@@ -8,7 +8,6 @@ import { ListRow } from '../../components/ui/ListRow.js';
 import { QuerySectionList } from '../../components/ui/QuerySectionList.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { ListSkeleton } from '../../components/ui/Skeleton.js';
-import { Text } from '../../components/ui/Text.js';
 import { useSearch } from '../../hooks/places/useSearch.js';
 import { pickPoint } from '../../store/homeMapStore.js';
 import { formatDistance, formatShortAddress, splitAddress } from '../../utils/formatText.js';
@@ -36,11 +35,7 @@ export function SearchScreen({ navigation, route }) {
         leading={<IconDisc icon="location-outline" />}
         title={title}
         caption={area}
-        trailing={
-          <Text variant="caption" color="textSecondary" isTabular>
-            {formatDistance(getDistanceMeters(origin, result))}
-          </Text>
-        }
+        value={formatDistance(getDistanceMeters(origin, result))}
         onPress={() => {
           pickPoint(result);
           navigation.goBack();

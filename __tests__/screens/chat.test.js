@@ -1,0 +1,138 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
+import * as pickByHashModule from '../../src/utils/pickByHash.js';
+import { fillField, pressButton, selectTab, waitForTextRemoval } from '../support/app/interactions.js';
+import { launchApp, restartApp } from '../support/app/launchApp.js';
+import { createUser } from '../support/factories/account.js';
+import { createGroup, createGroupMember, writeMessage } from '../support/factories/social.js';
+import { listRecords, runAction } from '../support/server.js';
+
+let host;
+let user;
+let group;
+
+beforeEach(async () => {
+  host = await createUser({ displayName: 'Mateo Silva' });
+  group = await createGroup(host);
+  user = await createGroupMember(group);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+const listMessages = () => listRecords('messages', { conversationId: group.id });
+
+async function openGroupChat() {
+  await writeMessage(host, group.id, { body: 'Who plays first?' });
+  const platform = await launchApp({ user, link: `rambla://groups/${group.id}` });
+  await pressButton('Open chat');
+  await screen.findByText('Mateo');
+  return platform;
+}
+
+async function sendText(text) {
+  await fillField('Your message', text);
+  await pressButton('Send');
+}
+
+test('three quick taps on Send make one message', async () => {
+  await openGroupChat();
+  await fillField('Your message', 'Me!');
+  const sendButton = screen.getByRole('button', { name: 'Send' });
+
+  act(() => [1, 2, 3].forEach(() => fireEvent.press(sendButton)));
+  await waitForTextRemoval('Sending');
+
+  expect(await listRecords('messages', { senderId: user.id })).toHaveLength(1);
+});
+
+test('an unacknowledged message survives a restart', async () => {
+  const { backend } = await openGroupChat();
+  await disableNetwork(backend.db);
+  await sendText('Me!');
+  await screen.findByText('Sending');
+  expect(await listMessages()).toHaveLength(1);
+
+  await restartApp();
+
+  await waitFor(async () => expect(await listMessages()).toHaveLength(2));
+});
+
+test('a phone whose clock is 30 s slow shows its reply below the question', async () => {
+  const getRealNow = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() - 30_000);
+  await openGroupChat();
+
+  await sendText('Ana plays first.');
+  await waitForTextRemoval('Sending');
+
+  const bodies = screen.getAllByText(/plays first/).map((element) => element.props.children);
+  expect(bodies).toEqual(['Who plays first?', 'Ana plays first.']);
+});
+
+test('1,001 emoji are refused with the text kept', async () => {
+  const text = '😀'.repeat(1001);
+  await openGroupChat();
+
+  await fillField('Your message', text);
+
+  expect(screen.getByText('Use at most 1,000 characters.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue(text);
+});
+
+test('a removed member loses the open chat at once', async () => {
+  await openGroupChat();
+
+  await runAction(host, 'removeMember', { groupId: group.id, memberId: user.id });
+
+  expect(await screen.findByText('Only members can read this chat.')).toBeOnTheScreen();
+});
+
+test('reading a chat clears its unread badge', async () => {
+  await writeMessage(host, group.id);
+  await launchApp({ user });
+  await selectTab('Chats, 1 unread');
+
+  await pressButton('Chess table');
+  await screen.findByText('Hello');
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Chats')).toBeOnTheScreen();
+});
+
+test('a first direct message is a request, after which the sender waits', async () => {
+  await openGroupChat();
+  await pressButton('Profile of Mateo Silva');
+  await pressButton('Message');
+
+  await sendText('Hi Mateo');
+
+  expect(await screen.findByText('You can write again once your request is accepted.')).toBeOnTheScreen();
+});
+
+// Each render of a received message picks the color of its sender's name once.
+describe('rows rendered', () => {
+  function spyOnRowRenders() {
+    const pickByHash = jest.spyOn(pickByHashModule, 'pickByHash');
+    return () => pickByHash.mock.calls.filter(([options]) => options.includes('accentText')).length;
+  }
+
+  test('a new message renders one row', async () => {
+    await openGroupChat();
+    const getRenderCount = spyOnRowRenders();
+
+    await writeMessage(host, group.id, { body: 'Anyone?' });
+    await screen.findByText('Anyone?');
+
+    expect(getRenderCount()).toBe(1);
+  });
+
+  test('a keystroke renders none', async () => {
+    await openGroupChat();
+    const getRenderCount = spyOnRowRenders();
+
+    await fillField('Your message', 'M');
+
+    expect(getRenderCount()).toBe(0);
+  });
+});

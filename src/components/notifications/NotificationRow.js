@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useUser } from '../../hooks/account/useProfile.js';
+import { formatRecentTime } from '../../utils/formatTime.js';
+import { NOTIFICATION_TYPES } from '../../utils/notificationTypes.js';
+import { Badge } from '../ui/Badge.js';
+import { IconDisc } from '../ui/IconDisc.js';
+import { ListRow } from '../ui/ListRow.js';
+
+export function NotificationRow({ notification, now }) {
+  const { type, actorId, values, createdAt, isUnread } = notification;
+  const navigation = useNavigation();
+  const { data: actor } = useUser(actorId);
+  // A newer server can send a type that this version of the app does not know.
+  const details = NOTIFICATION_TYPES[type]?.({ ...values, actorName: actor?.displayName ?? 'Someone' });
+
+  if (!details) {
+    return null;
+  }
+  return (
+    <ListRow
+      leading={<IconDisc icon={details.icon} tone={isUnread ? 'accent' : 'neutral'} />}
+      title={details.text}
+      titleProps={{ variant: 'body', numberOfLines: undefined }}
+      caption={formatRecentTime(createdAt, now)}
+      trailing={isUnread && <Badge tone="accent" label="New" />}
+      onPress={() => navigation.navigate(...details.route)}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import {
+  useNotificationSettings,
+  useUpdateNotificationSettings,
+} from '../../hooks/notifications/useNotifications.js';
+import { useIsOffline } from '../../hooks/useConnection.js';
+import { SwitchRow } from '../ui/SwitchRow.js';
+
+const SWITCHES = {
+  social: { icon: 'chatbubbles-outline', title: 'Messages and matches' },
+};
+
+export function NotificationSwitches() {
+  const settings = useNotificationSettings();
+  const updateSettings = useUpdateNotificationSettings();
+  const isDisabled = useIsOffline() || !settings;
+
+  return Object.entries(SWITCHES).map(([settingName, rowProps]) => (
+    <SwitchRow
+      key={settingName}
+      {...rowProps}
+      isOn={settings?.[settingName] ?? true}
+      isDisabled={isDisabled}
+      onChange={(isOn) => updateSettings.mutate({ [settingName]: isOn })}
+    />
+  ));
+}

@@ -1,0 +1,53 @@
+import { REPORT_COUNT_TO_HIDE_POST } from '@rambla/domain';
+import { ReportedContentCard } from '../../components/moderation/ReportedContentCard.js';
+import { Button } from '../../components/ui/Button.js';
+import { EmptyView } from '../../components/ui/EmptyView.js';
+import { QueryList } from '../../components/ui/QueryList.js';
+import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
+import { ListSkeleton } from '../../components/ui/Skeleton.js';
+import { usePostsToReview, useReviewPost } from '../../hooks/moderation/useReports.js';
+
+const REMOVE_QUESTION = {
+  title: 'Remove this post?',
+  message: 'It is deleted, and its author is told.',
+  confirmLabel: 'Remove post',
+};
+
+export function PostReviewScreen({ route }) {
+  const postsQuery = usePostsToReview(route.params.placeId);
+  const { mutate, confirmAndMutate, isPending } = useReviewPost();
+  const buttonProps = { isSmall: true, isFlexible: true, needsConnection: true, isDisabled: isPending };
+
+  return (
+    <ScreenLayout title="Hidden posts">
+      <QueryList
+        query={postsQuery}
+        skeleton={<ListSkeleton rowCount={2} />}
+        empty={
+          <EmptyView
+            icon="shield-checkmark-outline"
+            tone="success"
+            title="Nothing to review"
+            message="Reported posts wait here for the place’s operators and for the hosts of its older groups."
+          />
+        }
+        renderItem={({ item: post }) => (
+          <ReportedContentCard content={post} caption={`Hidden after ${REPORT_COUNT_TO_HIDE_POST} reports`}>
+            <Button
+              {...buttonProps}
+              label="Restore"
+              variant="outline"
+              onPress={() => mutate({ postId: post.id, decision: 'dismiss' })}
+            />
+            <Button
+              {...buttonProps}
+              label="Remove"
+              variant="danger"
+              onPress={() => confirmAndMutate(REMOVE_QUESTION, { postId: post.id, decision: 'remove' })}
+            />
+          </ReportedContentCard>
+        )}
+      />
+    </ScreenLayout>
+  );
+}
