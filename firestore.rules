@@ -60,6 +60,16 @@ service cloud.firestore {
         && (resource.data.placeId.size() > 0 || resource.data.gridCellId.size() > 0);
     }
 
+    // heat
+
+    match /heat/regionIndex {
+      allow get: if isMember();
+    }
+
+    match /heatRegions/{regionKey} {
+      allow get: if isMember();
+    }
+
     // timeline
 
     // As with presences, a query must name a place: a user's posts show where they have been.

@@ -21,6 +21,7 @@ export const {
   onMessageCreated,
   photos,
   places,
+  runHeatJob,
   runMinuteJobs,
   servePhoto,
   social,

@@ -8,6 +8,7 @@ export const {
   onMessageCreated,
   photos,
   places,
+  runHeatJob,
   runMinuteJobs,
   servePhoto,
   social,

@@ -40,17 +40,15 @@ async function sendMessages({ db }, users, conversationId, messages) {
     const messageId = randomUUID();
     const { now: sentAt } = backdateMinutes(ageMinutes);
     const replyToId = isReply ? previousId : null;
-    await db
-      .doc(`messages/${messageId}`)
-      .create({
-        conversationId,
-        senderId: users[senderHandle].id,
-        body,
-        photoUrl: null,
-        replyToId,
-        isDeleted: false,
-        sentAt,
-      });
+    await db.doc(`messages/${messageId}`).create({
+      conversationId,
+      senderId: users[senderHandle].id,
+      body,
+      photoUrl: null,
+      replyToId,
+      isDeleted: false,
+      sentAt,
+    });
     await waitFor(async () => (await db.doc(`processedMessages/${messageId}`).get()).exists, {
       timeout: 60_000,
     });

@@ -6,6 +6,8 @@ export * from './src/DomainError.js';
 export * from './src/geometry.js';
 export * from './src/grid.js';
 export * from './src/groups.js';
+export * from './src/heat.js';
+export * from './src/matching.js';
 export * from './src/moderation.js';
 export * from './src/notifications.js';
 export * from './src/photos.js';

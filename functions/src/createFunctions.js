@@ -8,7 +8,9 @@ import { createContext } from './core/createContext.js';
 import { handleCallableRequest } from './core/handleCallableRequest.js';
 import { runJobs } from './core/jobs.js';
 import { sendPhotoResponse } from './photos/sendPhotoResponse.js';
-import { CALLABLES, MINUTE_JOBS } from './registry.js';
+import { CALLABLES, SCHEDULES } from './registry.js';
+
+const JOB_TIMEOUT_SECONDS = 540;
 
 /**
  * Creates every Cloud Function, by export name. A deploy imports the entry without `secrets`,
@@ -24,18 +26,22 @@ export function createFunctions({ secrets, createDependencies }) {
       handleCallableRequest(createInvocationContext(), actions, request),
     ),
   ]);
+  const schedules = Object.entries(SCHEDULES).map(([scheduleName, { jobs, intervalMinutes }]) => [
+    scheduleName,
+    onSchedule(
+      { schedule: `every ${intervalMinutes} minutes`, timeoutSeconds: JOB_TIMEOUT_SECONDS, secrets },
+      () => runJobs(createInvocationContext(), jobs),
+    ),
+  ]);
 
   return {
-    ...Object.fromEntries(callables),
+    ...Object.fromEntries([...callables, ...schedules]),
     servePhoto: onRequest({ cors: true }, (request, response) =>
       sendPhotoResponse(getFirestore(app), request, response),
     ),
     onMessageCreated: onDocumentCreated(
       { document: 'messages/{messageId}', retry: true, secrets },
       ({ params }) => processMessage(createInvocationContext(), params),
-    ),
-    runMinuteJobs: onSchedule({ schedule: 'every 1 minutes', secrets }, () =>
-      runJobs(createInvocationContext(), MINUTE_JOBS),
     ),
   };
 }

@@ -4,6 +4,8 @@ import { chatActions } from './chat/actions.js';
 import { checkInActions } from './checkIns/actions.js';
 import { deleteExpiredPresences } from './checkIns/deleteExpiredPresences.js';
 import { groupActions } from './groups/actions.js';
+import { recomputeHeatScores } from './heat/recomputeHeatScores.js';
+import { matchingActions } from './matching/actions.js';
 import { moderationActions } from './moderation/actions.js';
 import { photoActions } from './photos/actions.js';
 import { deleteExpiredUploads } from './photos/deleteExpiredUploads.js';
@@ -18,9 +20,13 @@ export const CALLABLES = {
   account: { actions: { ...accountActions, ...moderationActions } },
   auth: { actions: authActions },
   checkIns: { actions: checkInActions },
-  social: { actions: { ...timelineActions, ...groupActions, ...chatActions } },
+  social: { actions: { ...timelineActions, ...groupActions, ...chatActions, ...matchingActions } },
   photos: { actions: photoActions, options: { memory: '1GiB', concurrency: 4 } },
   places: { actions: placeActions, options: { memory: '1GiB' } },
 };
 
-export const MINUTE_JOBS = [deleteExpiredPresences, deleteExpiredUploads];
+/** Scheduled functions by name. Every job is safe to run twice, late or while its last run is unfinished. */
+export const SCHEDULES = {
+  runHeatJob: { intervalMinutes: 15, jobs: [recomputeHeatScores] },
+  runMinuteJobs: { intervalMinutes: 1, jobs: [deleteExpiredPresences, deleteExpiredUploads] },
+};

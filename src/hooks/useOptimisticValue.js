@@ -2,7 +2,7 @@ import { useEffect, useId } from 'react';
 import { useServiceMutation } from './useServiceMutation.js';
 
 /**
- * Returns `[value, setValue]` for a live `serverValue` that `saveValue(backend, value)` changes.
+ * Returns `[value, setValue, isSaving]` for a live `serverValue` that `saveValue(backend, value)` changes.
  * A new value shows at once, and rolls back if saving fails.
  */
 export function useOptimisticValue(serverValue, saveValue) {
@@ -18,5 +18,5 @@ export function useOptimisticValue(serverValue, saveValue) {
     }
   }, [isConfirmed, reset]);
 
-  return [isPending || isSuccess ? variables : serverValue, mutate];
+  return [isPending || isSuccess ? variables : serverValue, mutate, isPending];
 }

@@ -9,6 +9,7 @@ import {
 } from '../hooks/notifications/useNotifications.js';
 import { ProfileScreen } from '../screens/account/ProfileScreen.js';
 import { ChatsScreen } from '../screens/chat/ChatsScreen.js';
+import { HotPlacesScreen } from '../screens/heat/HotPlacesScreen.js';
 import { HomeMapScreen } from '../screens/places/HomeMapScreen.js';
 
 const Tab = createBottomTabNavigator();
@@ -32,6 +33,7 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Map" component={HomeMapScreen} options={{ icon: 'map-outline' }} />
+      <Tab.Screen name="Hot" component={HotPlacesScreen} options={{ icon: 'flame-outline' }} />
       <Tab.Screen
         name="Chats"
         component={ChatsScreen}

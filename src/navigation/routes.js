@@ -13,6 +13,7 @@ import { ChatScreen } from '../screens/chat/ChatScreen.js';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen.js';
 import { EditGroupScreen } from '../screens/groups/EditGroupScreen.js';
 import { GroupScreen } from '../screens/groups/GroupScreen.js';
+import { GameScreen } from '../screens/matching/GameScreen.js';
 import { BlockedUsersScreen } from '../screens/moderation/BlockedUsersScreen.js';
 import { PostReviewScreen } from '../screens/moderation/PostReviewScreen.js';
 import { ReportsScreen } from '../screens/moderation/ReportsScreen.js';
@@ -51,6 +52,8 @@ const MEMBER_ROUTES = {
   BlockedUsers: { component: BlockedUsersScreen },
   PostReview: { component: PostReviewScreen },
   Reports: { component: ReportsScreen },
+
+  Game: { component: GameScreen },
 };
 
 /** The stack's routes for each session status. The first of each is its initial route. */

@@ -20,6 +20,7 @@ function createColors({ textOpacities, inputBorderOpacity, ...solidColors }) {
     inputBorder: applyOpacity(textPrimary, inputBorderOpacity),
     mutedFill: applyOpacity(textPrimary, 0.08),
     accent: ACCENT,
+    highlight: '#C9A24B',
     onAccent: DARK_BASE,
     // For content over a photo or gradient, in both themes.
     onMedia: LIGHT_BASE,
@@ -60,6 +61,8 @@ export const COLORS = {
     mapRoad: '#FFFFFF',
   }),
 };
+
+export const FEATURE_GRADIENT = ['#1B1F3A', '#4F3970', '#8E4A6C'];
 
 export const PLACEHOLDER_GRADIENTS = [
   ['#3D2817', '#8B4423', '#D67843'],

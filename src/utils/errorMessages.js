@@ -45,10 +45,11 @@ export const ERROR_MESSAGES = {
   place_name_taken: ({ placeName }) => `There is already a place called ${placeName} within 150 m.`,
   not_present: () => 'You need to be checked in at this place.',
 
-  // groups and chat
+  // groups, chat and matching
   group_full: ({ maxMemberCount }) => `This group is full: it has ${formatCount(maxMemberCount, 'member')}.`,
   group_too_deep: ({ maxDepth }) => `Groups nest at most ${maxDepth} levels deep.`,
   removed_from_group: () => 'The host removed you from this group.',
+  game_underage: () => 'The matching game is for ages 18 and over.',
   user_unavailable: () => 'This person is not available.',
   chat_not_allowed: () =>
     'You can message people listed at the place where you are checked in, and anyone with whom you share a group, match, order or booking.',

@@ -29,6 +29,11 @@ export function splitAddress(address) {
   return { title, area: areaParts.join(', ') };
 }
 
+/** Returns the second part of an address: the neighbourhood of a street, or the region of a town. */
+export function getAreaName(address) {
+  return address.split(', ')[1];
+}
+
 export function formatShortAddress(address) {
   return joinDetails(...address.split(', ').slice(0, 2));
 }

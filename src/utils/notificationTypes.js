@@ -20,6 +20,11 @@ export const NOTIFICATION_TYPES = {
     text: `${actorName} accepted your message request.`,
     route: ['Chat', { conversationId }],
   }),
+  match_made: ({ actorName, conversationId }) => ({
+    icon: 'heart-outline',
+    text: `You and ${actorName} are a match.`,
+    route: ['Chat', { conversationId }],
+  }),
   post_needs_review: ({ placeId }) => ({
     icon: 'flag-outline',
     text: 'A reported post is hidden and waits for your review.',

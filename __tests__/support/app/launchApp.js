@@ -64,6 +64,13 @@ export async function launchApp({ user, link = null, isOffline = false, adapters
   return platform;
 }
 
+/** Ends the running app and launches it on another phone, as `user`. */
+export async function switchUser(user, launchOptions) {
+  await stopApp();
+  await AsyncStorage.clear();
+  return launchApp({ user, ...launchOptions });
+}
+
 export async function restartApp(launchOptions) {
   await stopApp();
   return launchApp(launchOptions);

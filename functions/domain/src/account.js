@@ -4,7 +4,7 @@ import { createTextSchema } from './schemas.js';
 
 export const MIN_AGE_YEARS = 13;
 export const MAX_INTEREST_COUNT = 10;
-const ADULT_AGE_YEARS = 18;
+export const ADULT_AGE_YEARS = 18;
 const MIN_BIRTH_YEAR = 1900;
 
 /** Interest labels by the id that is stored in `User.interests`. */

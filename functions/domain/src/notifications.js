@@ -4,6 +4,7 @@ export const NOTIFICATION_CATEGORIES = {
   group_join_approved: 'social',
   group_handed_over: 'social',
   chat_request_accepted: 'social',
+  match_made: 'social',
   post_needs_review: 'account',
   content_removed: 'account',
 };

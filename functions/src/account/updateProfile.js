@@ -1,6 +1,7 @@
 import { getUserRef } from './references.js';
 import { renameVisitor } from '../checkIns/visitors.js';
 import { getRequiredDocument } from '../core/documents.js';
+import { syncPlayer } from '../matching/players.js';
 import { replacePhotos } from '../photos/attachments.js';
 
 export async function updateProfile(context, { displayName, photoUrl, interests }) {
@@ -14,6 +15,7 @@ export async function updateProfile(context, { displayName, photoUrl, interests 
     return user.displayName;
   });
 
+  await syncPlayer(context);
   if (displayName !== previousName) {
     await renameVisitor(db, { id: userId, displayName });
   }

@@ -3,7 +3,7 @@
  *
  * - `memberIds` can read it. `participantIds` are the two users of a direct one.
  * - `state` is open, requested (one message, with the id `request.messageId`) or closed.
- * - `activeAt` is absent until the first message, which keeps it out of the chat lists.
+ * - `activeAt` is absent until the first message or a match, which keeps it out of the chat lists.
  */
 export function buildConversation({ kind, participantIds = [] }) {
   return {
@@ -12,6 +12,7 @@ export function buildConversation({ kind, participantIds = [] }) {
     memberIds: participantIds,
     state: 'open',
     request: null,
+    isMatch: false,
     messageCount: 0,
     lastMessage: null,
   };

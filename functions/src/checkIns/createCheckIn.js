@@ -4,6 +4,7 @@ import { getVisitsQuery } from './references.js';
 import { buildVisitor, getVisitorRef } from './visitors.js';
 import { getAccountRef } from '../account/references.js';
 import { getRequiredDocument, listDocuments } from '../core/documents.js';
+import { syncPlayer } from '../matching/players.js';
 import { getPlaceRef } from '../places/references.js';
 
 // Heat scores count `previousCheckInAt < windowStart`, and a `<` filter does not match null.
@@ -21,21 +22,25 @@ export async function createCheckIn({ db, userId, user, now }, { placeId, isPriv
   const expiresAt = addMilliseconds(now, PRESENCE_DURATION_HOURS * HOUR_MS);
   const lastCheckIn = { ...checkIn, checkInId: checkInRef.id, expiresAt };
 
-  await db.runTransaction(async (transaction) => {
+  const { gameEnabled } = await db.runTransaction(async (transaction) => {
     const [account, [previousVisit]] = await Promise.all([
       getRequiredDocument(transaction, accountRef),
       listDocuments(getVisitsQuery(db, userId, placeId).limit(1), transaction),
     ]);
 
     const previousCheckInAt = previousVisit?.createdAt ?? NO_PREVIOUS_CHECK_IN;
-    transaction.create(checkInRef, { ...checkIn, userId, previousCheckInAt });
+    transaction.create(checkInRef, { ...checkIn, userId, regionKey: place.regionKey, previousCheckInAt });
     transaction.update(accountRef, { lastCheckIn });
     deletePresence(db, transaction, account.lastCheckIn);
     if (!isPrivate) {
       createPresence(db, transaction, { userId, lastCheckIn });
       transaction.set(getVisitorRef(db, placeId, userId), buildVisitor(user));
     }
+    return account;
   });
 
+  if (gameEnabled && !isPrivate) {
+    await syncPlayer({ db, userId });
+  }
   return { checkInId: checkInRef.id, virtual };
 }

@@ -3,9 +3,14 @@ import { getVisitsQuery } from './references.js';
 import { getVisitorRef } from './visitors.js';
 import { getAccountRef } from '../account/references.js';
 import { deleteDocuments, getRequiredDocument } from '../core/documents.js';
+import { recomputePlaceHeat } from '../heat/recomputeHeatScores.js';
+import { syncPlayer } from '../matching/players.js';
+import { getPlaceRef } from '../places/references.js';
 
 /** Deletes the caller's check-ins at `placeId`, with their presence and visitor entry there. */
-export async function removeVisits({ db, userId }, { placeId }) {
+export async function removeVisits(context, { placeId }) {
+  const { db, userId } = context;
+  const place = await getRequiredDocument(db, getPlaceRef(db, placeId));
   const accountRef = getAccountRef(db, userId);
 
   await db.runTransaction(async (transaction) => {
@@ -18,4 +23,5 @@ export async function removeVisits({ db, userId }, { placeId }) {
   });
   // The history goes last: after an interruption, its remaining rows let the user repeat the action.
   await deleteDocuments(getVisitsQuery(db, userId, placeId));
+  await Promise.all([recomputePlaceHeat(context, place), syncPlayer(context)]);
 }

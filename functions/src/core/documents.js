@@ -23,10 +23,15 @@ function convertToRecord(snapshot) {
   return snapshot.exists ? { id: snapshot.id, ...convertTimestamps(snapshot.data()) } : null;
 }
 
+/** Returns the record, or null, for each of `documentRefs`, read in one request. */
+export async function getDocuments(reader, documentRefs) {
+  return documentRefs.length === 0 ? [] : (await reader.getAll(...documentRefs)).map(convertToRecord);
+}
+
 /** Returns the record at `documentRef`, or null. */
 export async function getDocument(reader, documentRef) {
-  const [snapshot] = await reader.getAll(documentRef);
-  return convertToRecord(snapshot);
+  const [record] = await getDocuments(reader, [documentRef]);
+  return record;
 }
 
 /** Returns the record at `documentRef`, or throws `not_found`. */
@@ -42,6 +47,10 @@ export async function getRequiredDocument(reader, documentRef) {
 export async function listDocuments(query, transaction) {
   const snapshot = await (transaction ? transaction.get(query) : query.get());
   return snapshot.docs.map(convertToRecord);
+}
+
+export async function countDocuments(query) {
+  return (await query.count().get()).data().count;
 }
 
 async function forEachPage(query, processPage) {

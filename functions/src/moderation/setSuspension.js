@@ -2,6 +2,7 @@ import { DomainError } from '@rambla/domain';
 import { getUserRef } from '../account/references.js';
 import { endCheckIn } from '../checkIns/endCheckIn.js';
 import { getRequiredDocument } from '../core/documents.js';
+import { syncPlayer } from '../matching/players.js';
 
 /** Suspends or reinstates an account. The rules and every action refuse a suspended one. */
 export async function setSuspension(context, { otherUserId, isSuspended }) {
@@ -15,7 +16,9 @@ export async function setSuspension(context, { otherUserId, isSuspended }) {
     transaction.update(userRef, { status: isSuspended ? 'suspended' : 'active' });
   });
 
+  const otherUserContext = { ...context, userId: otherUserId };
+  await syncPlayer(otherUserContext);
   if (isSuspended) {
-    await endCheckIn({ ...context, userId: otherUserId });
+    await endCheckIn(otherUserContext);
   }
 }

@@ -2,13 +2,14 @@ import { canEditPlace, DomainError } from '@rambla/domain';
 import { buildNameFields, listSameNamePlaces } from './placeNames.js';
 import { getPlaceRef } from './references.js';
 import { getRequiredDocument } from '../core/documents.js';
+import { updateSummaryPlace } from '../heat/regionSummaries.js';
 import { replacePhotos } from '../photos/attachments.js';
 
 export async function updatePlace(context, { placeId, name, category, photoUrl }) {
   const { db, userId } = context;
   const placeRef = getPlaceRef(db, placeId);
 
-  await db.runTransaction(async (transaction) => {
+  const updatedPlace = await db.runTransaction(async (transaction) => {
     const place = await getRequiredDocument(transaction, placeRef);
     if (!canEditPlace(place, userId)) {
       throw new DomainError('forbidden');
@@ -19,5 +20,7 @@ export async function updatePlace(context, { placeId, name, category, photoUrl }
     }
     await replacePhotos(context, transaction, { previousUrls: [place.photoUrl], nextUrls: [photoUrl] });
     transaction.update(placeRef, { ...buildNameFields(name), category, photoUrl });
+    return { ...place, name, category, photoUrl };
   });
+  await updateSummaryPlace(db, updatedPlace);
 }

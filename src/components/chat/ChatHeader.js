@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useUser } from '../../hooks/account/useProfile.js';
 import { useUserId } from '../../hooks/auth/useSession.js';
 import { useMuteAction } from '../../hooks/chat/useChatState.js';
+import { useUnmatchAction } from '../../hooks/matching/useGameSwitch.js';
 import { useBlockAction } from '../../hooks/moderation/useBlocks.js';
 import { usePlace } from '../../hooks/places/usePlaces.js';
 import { showMenu } from '../../store/overlayStore.js';
@@ -34,6 +35,7 @@ export function DirectChatHeader({ conversation }) {
   const navigation = useNavigation();
   const otherUserId = getOtherParticipantId(conversation, useUserId());
   const title = useUser(otherUserId).data?.displayName;
+  const unmatchAction = useUnmatchAction(otherUserId);
   const actions = [
     {
       icon: 'person-outline',
@@ -41,6 +43,7 @@ export function DirectChatHeader({ conversation }) {
       onPress: () => navigation.navigate('UserProfile', { userId: otherUserId }),
     },
     useMuteAction(conversation.id),
+    conversation.isMatch && unmatchAction,
     useBlockAction(otherUserId),
   ];
 

@@ -8,7 +8,7 @@ import { getFirstName } from '../../utils/formatText.js';
 import { formatRecentTime } from '../../utils/formatTime.js';
 import { GroupAvatar } from '../groups/GroupIdentity.js';
 import { Avatar } from '../ui/Avatar.js';
-import { CountBadge } from '../ui/Badge.js';
+import { Badge, CountBadge } from '../ui/Badge.js';
 import { Icon } from '../ui/Icon.js';
 import { ListRow } from '../ui/ListRow.js';
 import { ListSkeleton } from '../ui/Skeleton.js';
@@ -30,9 +30,12 @@ export function ConversationRow({ conversation, unreadCount, isMuted, now }) {
       title={group?.name ?? otherUser.displayName}
       titleProps={{ numberOfLines: 1 }}
       titleAccessory={
-        group?.privacy === 'private' && (
-          <Icon name="lock-closed-outline" size="iconTiny" color="textTertiary" />
-        )
+        <>
+          {group?.privacy === 'private' && (
+            <Icon name="lock-closed-outline" size="iconTiny" color="textTertiary" />
+          )}
+          {conversation.isMatch && <Badge tone="accent" label="Match" />}
+        </>
       }
       caption={
         <LastMessage conversation={conversation} color={needsAttention ? 'textPrimary' : 'textSecondary'} />

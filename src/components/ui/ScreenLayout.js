@@ -23,6 +23,6 @@ export function ScreenLayout({ header, hasGlow, children, ...headerProps }) {
 }
 
 const createStyles = ({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   content: { flex: 1 },
 });

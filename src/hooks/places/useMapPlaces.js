@@ -1,12 +1,14 @@
-import { METERS_PER_DEGREE, PLACE_QUERY_RADII_METERS } from '@rambla/domain';
+import { getDistanceMeters, METERS_PER_DEGREE, PLACE_QUERY_RADII_METERS } from '@rambla/domain';
 import { keepPreviousData } from '@tanstack/react-query';
 import { listMapPlaces } from '../../services/places.service.js';
 import { getMetersPerPoint } from '../../utils/mapCamera.js';
+import { useHotRegions } from '../heat/useHotRegions.js';
 import { useIsOffline } from '../useConnection.js';
 import { useServiceQuery } from '../useServiceQuery.js';
 import { useStoredPlaces } from './usePlaces.js';
 
 const VISIBLE_RADIUS_POINTS = 260;
+const HOT_REGION_COUNT = 2;
 
 /** The centre is rounded to a quarter of the radius, so that a small pan reuses the cached result. */
 function getQueryArea(camera) {
@@ -27,5 +29,10 @@ export function useMapPlaces(camera) {
     placeholderData: keepPreviousData,
   });
 
-  return isOffline ? [...nearestPlaces, ...storedPlaces] : nearestPlaces;
+  const hotPlaces = useHotRegions(camera, HOT_REGION_COUNT).data?.flatMap(({ places }) => places) ?? [];
+  // Each pin costs a count query, so those far outside the screen are left out.
+  const isNearScreen = (place) =>
+    getDistanceMeters(camera, place) <= 2 * VISIBLE_RADIUS_POINTS * getMetersPerPoint(camera);
+
+  return [...hotPlaces, ...nearestPlaces, ...(isOffline ? storedPlaces : [])].filter(isNearScreen);
 }

@@ -4,7 +4,7 @@ import { getStoredPlace, storePlace, useStoredPlacesStore } from '../../store/st
 import { useServiceMutation } from '../useServiceMutation.js';
 import { useServiceQuery } from '../useServiceQuery.js';
 
-const PLACE_QUERY_NAMES = ['place', 'placesAtPoint', 'mapPlaces', 'placeSearch'];
+const PLACE_QUERY_NAMES = ['place', 'placesAtPoint', 'mapPlaces', 'placeSearch', 'hotPlaces'];
 
 /** Starts from the offline copy, if there is one, and refreshes it. `data` is null for an unknown place. */
 export function usePlace(placeId) {

@@ -1,3 +1,4 @@
+import { GameSwitchRow } from '../../components/matching/GameSwitchRow.js';
 import { NotificationSwitches } from '../../components/notifications/NotificationSwitches.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
@@ -30,6 +31,7 @@ export function SettingsScreen({ navigation }) {
     <ScreenLayout title="Settings">
       <ScrollContent>
         <SectionHeader title="Visibility" />
+        <GameSwitchRow />
         <ListRow
           icon="ban-outline"
           title="Blocked people"

@@ -1,4 +1,5 @@
 import { ConversationList } from '../../components/chat/ConversationList.js';
+import { GameBanner } from '../../components/matching/GameBanner.js';
 import { CountBadge } from '../../components/ui/Badge.js';
 import { EmptyView } from '../../components/ui/EmptyView.js';
 import { IconButton } from '../../components/ui/IconButton.js';
@@ -37,7 +38,12 @@ export function ChatsScreen({ navigation }) {
     <ScreenLayout header={<TabHeader text="Your chats" accentWord="chats" action={notificationsButton} />}>
       <ConversationList
         query={conversationsQuery}
-        ListHeaderComponent={<>{requestsRow}</>}
+        ListHeaderComponent={
+          <>
+            <GameBanner />
+            {requestsRow}
+          </>
+        }
         empty={
           <EmptyView
             icon="chatbubbles-outline"

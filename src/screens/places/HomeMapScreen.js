@@ -1,17 +1,15 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CheckInSheet } from '../../components/checkIns/CheckInSheet.js';
 import { LastCheckInCard } from '../../components/checkIns/LastCheckInCard.js';
+import { HomeHeader } from '../../components/places/HomeHeader.js';
 import { HomeMap } from '../../components/places/HomeMap.js';
 import { LocationNotice } from '../../components/places/LocationNotice.js';
 import { PlacePickerSheet } from '../../components/places/PlacePickerSheet.js';
-import { SEARCH_PROMPT, SearchBox } from '../../components/places/SearchBox.js';
-import { MapAttribution } from '../../components/places/ThemedMap.js';
+import { MapFooter } from '../../components/places/ThemedMap.js';
 import { Fade } from '../../components/ui/Fade.js';
 import { IconButton } from '../../components/ui/IconButton.js';
-import { Text } from '../../components/ui/Text.js';
-import { Touchable } from '../../components/ui/Touchable.js';
+import { Column } from '../../components/ui/Stack.js';
 import { useHomeCamera } from '../../hooks/places/useHomeCamera.js';
 import { usePosition } from '../../hooks/places/usePosition.js';
 import {
@@ -21,11 +19,9 @@ import {
   selectCheckInPlace,
   useHomeMapStore,
 } from '../../store/homeMapStore.js';
-import { useStyles } from '../../theme/ThemeProvider.js';
 import { createCameraAt } from '../../utils/mapCamera.js';
 
 export function HomeMapScreen({ navigation }) {
-  const styles = useStyles(createStyles);
   const { top } = useSafeAreaInsets();
   const { position, permissionStatus, isLocating, requestPosition } = usePosition();
   const { pickedPoint, checkInPlaceId } = useHomeMapStore();
@@ -47,7 +43,7 @@ export function HomeMapScreen({ navigation }) {
   }
 
   return (
-    <View style={styles.screen}>
+    <Column isFlexible>
       <HomeMap
         camera={camera}
         visibleCamera={visibleCamera}
@@ -57,30 +53,27 @@ export function HomeMapScreen({ navigation }) {
       />
       <Fade edge="top" height={top * 2} opacity={0.9} />
       {!pickedPoint && (
-        <View style={[styles.overlay, { marginTop: top }]}>
-          <Touchable
-            onPress={() => navigation.navigate('Search', { lat: visibleCamera.lat, lng: visibleCamera.lng })}
+        <>
+          <HomeHeader camera={visibleCamera} />
+          <MapFooter
+            control={
+              <IconButton
+                icon="locate-outline"
+                label="Show my position"
+                variant="floating"
+                onPress={() => locateUser((point) => moveCamera(createCameraAt(point)))}
+              />
+            }
           >
-            <SearchBox isFloating>
-              <Text variant="input" color="textTertiary" numberOfLines={1}>
-                {SEARCH_PROMPT}
-              </Text>
-            </SearchBox>
-          </Touchable>
-          <View style={styles.mapControls}>
-            <IconButton
-              icon="locate-outline"
-              label="Show my position"
-              variant="floating"
-              onPress={() => locateUser((point) => moveCamera(createCameraAt(point)))}
-            />
-          </View>
-          <MapAttribution />
-          {hasLocationNotice && !position && (
-            <LocationNotice permissionStatus={permissionStatus} onClose={() => setHasLocationNotice(false)} />
-          )}
-          <LastCheckInCard isLocating={isLocating} onCheckIn={() => locateUser(pickPoint)} />
-        </View>
+            {hasLocationNotice && !position && (
+              <LocationNotice
+                permissionStatus={permissionStatus}
+                onClose={() => setHasLocationNotice(false)}
+              />
+            )}
+            <LastCheckInCard isLocating={isLocating} onCheckIn={() => locateUser(pickPoint)} />
+          </MapFooter>
+        </>
       )}
       {pickedPoint && !checkInPlaceId && (
         <PlacePickerSheet
@@ -97,20 +90,6 @@ export function HomeMapScreen({ navigation }) {
           onClose={() => selectCheckInPlace(null)}
         />
       )}
-    </View>
+    </Column>
   );
 }
-
-const createStyles = ({ spacing }) => ({
-  screen: { flex: 1 },
-  // The bottom padding leaves the base map's logo and legal link uncovered.
-  overlay: {
-    flex: 1,
-    gap: spacing.sm,
-    paddingTop: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.xl,
-    pointerEvents: 'box-none',
-  },
-  mapControls: { flex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
-});

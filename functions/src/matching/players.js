@@ -1,0 +1,56 @@
+import { DomainError, getGameEligibility } from '@rambla/domain';
+import { getPlayerRef } from './references.js';
+import { getAccountRef, getUserRef } from '../account/references.js';
+import { getRequiredDocument, listDocuments, writeInBatches } from '../core/documents.js';
+import { getPlaceRef } from '../places/references.js';
+
+/** Derives the caller's player document from their settings, profile and last visible check-in. */
+export function syncPlayer({ db, userId }) {
+  const lastVisibleCheckInQuery = db
+    .collection('checkins')
+    .where('userId', '==', userId)
+    .where('isPrivate', '==', false)
+    .orderBy('createdAt', 'desc')
+    .limit(1);
+
+  return db.runTransaction(async (transaction) => {
+    const [account, user, [checkIn]] = await Promise.all([
+      getRequiredDocument(transaction, getAccountRef(db, userId)),
+      getRequiredDocument(transaction, getUserRef(db, userId)),
+      listDocuments(lastVisibleCheckInQuery),
+    ]);
+    if (!account.gameEnabled || user.status !== 'active' || !checkIn) {
+      transaction.delete(getPlayerRef(db, userId));
+      return;
+    }
+    const { regionKey, regionName } = await getRequiredDocument(db, getPlaceRef(db, checkIn.placeId));
+    transaction.set(getPlayerRef(db, userId), {
+      regionKey,
+      regionName,
+      interests: user.interests,
+      activeAt: checkIn.createdAt,
+    });
+  });
+}
+
+export async function setGameEnabled(context, { gameEnabled, hasConfirmedAge }) {
+  const { db, userId, now } = context;
+  const accountRef = getAccountRef(db, userId);
+  const eligibility = getGameEligibility((await getRequiredDocument(db, accountRef)).birthYear, now);
+  const isAdult = eligibility === 'eligible' || (eligibility === 'needsConfirmation' && hasConfirmedAge);
+  if (gameEnabled && !isAdult) {
+    throw new DomainError('game_underage');
+  }
+
+  await accountRef.update({ gameEnabled });
+  await syncPlayer(context);
+  if (!gameEnabled) {
+    // A pending like becomes a pass: it can no longer match, and its 30-day exclusion stays.
+    const pendingLikes = db
+      .collection('gameActions')
+      .where('fromUserId', '==', userId)
+      .where('action', '==', 'like')
+      .where('expiresAt', '>', now);
+    await writeInBatches(pendingLikes, (batch, snapshot) => batch.update(snapshot.ref, { action: 'pass' }));
+  }
+}
