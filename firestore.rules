@@ -39,6 +39,11 @@ service cloud.firestore {
       allow get: if isUser(userId);
     }
 
+    match /applications/{applicationId} {
+      allow list: if isMember() && isUser(resource.data.userId);
+      allow list: if hasRole('admin');
+    }
+
     // places and checkIns
 
     match /places/{placeId} {
@@ -145,6 +150,45 @@ service cloud.firestore {
         && request.resource.data.keys().hasOnly(['readCounts', 'mutes']);
     }
 
+    // payments, market and deliveries
+
+    // The id starts with the payer's, so that they can watch a payment before it exists.
+    match /payments/{paymentId} {
+      allow get: if isMember() && isUser(paymentId.split('_')[0]);
+    }
+
+    match /products/{productId} {
+      allow read: if isMember();
+    }
+
+    match /orders/{orderId} {
+      function getOrder() {
+        return get(/databases/$(database)/documents/orders/$(orderId)).data;
+      }
+
+      function isParty(order) {
+        return isUser(order.buyerId) || isUser(order.sellerId);
+      }
+
+      function isActiveCourier(order) {
+        return isUser(order.courierId) && order.deliveryStatus in ['accepted', 'picked_up'];
+      }
+
+      allow read: if isMember() && isParty(resource.data);
+
+      match /private/destination {
+        allow get: if isMember() && (isParty(getOrder()) || isActiveCourier(getOrder()));
+      }
+
+      match /private/handover {
+        allow get: if isMember() && isUser(getOrder().buyerId);
+      }
+    }
+
+    match /deliveries/{orderId} {
+      allow read: if hasRole('courier') && (resource.data.status == 'open' || isUser(resource.data.courierId));
+    }
+
     // moderation
 
     match /reports/{reportId} {
@@ -160,7 +204,7 @@ service cloud.firestore {
     match /users/{userId}/private/notificationSettings {
       allow get: if isUser(userId);
       allow create, update: if isMember() && isUser(userId)
-        && request.resource.data.keys().hasOnly(['social', 'lastReadAt']);
+        && request.resource.data.keys().hasOnly(['social', 'commerce', 'prizes', 'email', 'reminders', 'lastReadAt']);
     }
   }
 }

@@ -18,6 +18,7 @@ export const {
   account,
   auth,
   checkIns,
+  market,
   onMessageCreated,
   photos,
   places,
@@ -30,5 +31,7 @@ export const {
   createDependencies: () => ({
     hmacSecret: getRequiredValue(hmacSecret),
     mailer: createMailer({ smtpUrl: getRequiredValue(smtpUrl), sender: getRequiredValue(mailSender) }),
+    // No provider is chosen. See docs/payments.md for the adapter that goes here.
+    paymentGateway: null,
   }),
 });

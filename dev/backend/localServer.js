@@ -12,8 +12,11 @@ const ACTIONS = Object.assign({}, ...Object.values(CALLABLES).map(({ actions }) 
 export function createLocalServer(projectId, dependencyOverrides) {
   applyEmulatorEnvironment();
   const app = initializeApp({ projectId }, projectId);
-  const buildContext = (overrides) =>
-    createContext(app, { ...createDevDependencies(), ...dependencyOverrides, ...overrides });
+  const buildContext = (overrides) => ({
+    ...createContext(app, createDevDependencies),
+    ...dependencyOverrides,
+    ...overrides,
+  });
   const { db, auth } = buildContext();
 
   return {

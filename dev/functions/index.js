@@ -5,6 +5,7 @@ export const {
   account,
   auth,
   checkIns,
+  market,
   onMessageCreated,
   photos,
   places,

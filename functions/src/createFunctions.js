@@ -18,7 +18,7 @@ const JOB_TIMEOUT_SECONDS = 540;
  */
 export function createFunctions({ secrets, createDependencies }) {
   const app = initializeApp();
-  const createInvocationContext = () => createContext(app, createDependencies());
+  const createInvocationContext = () => createContext(app, createDependencies);
 
   const callables = Object.entries(CALLABLES).map(([callableName, { actions, options }]) => [
     callableName,

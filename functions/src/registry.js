@@ -3,10 +3,15 @@ import { authActions } from './auth/actions.js';
 import { chatActions } from './chat/actions.js';
 import { checkInActions } from './checkIns/actions.js';
 import { deleteExpiredPresences } from './checkIns/deleteExpiredPresences.js';
+import { deliveryActions } from './deliveries/actions.js';
 import { groupActions } from './groups/actions.js';
 import { recomputeHeatScores } from './heat/recomputeHeatScores.js';
+import { sendOutboxMail } from './mail/outbox.js';
+import { marketActions } from './market/actions.js';
 import { matchingActions } from './matching/actions.js';
 import { moderationActions } from './moderation/actions.js';
+import { reconcilePayments } from './payments/reconcilePayments.js';
+import { retryRefunds } from './payments/refunds.js';
 import { photoActions } from './photos/actions.js';
 import { deleteExpiredUploads } from './photos/deleteExpiredUploads.js';
 import { placeActions } from './places/actions.js';
@@ -21,6 +26,7 @@ export const CALLABLES = {
   auth: { actions: authActions },
   checkIns: { actions: checkInActions },
   social: { actions: { ...timelineActions, ...groupActions, ...chatActions, ...matchingActions } },
+  market: { actions: { ...marketActions, ...deliveryActions } },
   photos: { actions: photoActions, options: { memory: '1GiB', concurrency: 4 } },
   places: { actions: placeActions, options: { memory: '1GiB' } },
 };
@@ -28,5 +34,8 @@ export const CALLABLES = {
 /** Scheduled functions by name. Every job is safe to run twice, late or while its last run is unfinished. */
 export const SCHEDULES = {
   runHeatJob: { intervalMinutes: 15, jobs: [recomputeHeatScores] },
-  runMinuteJobs: { intervalMinutes: 1, jobs: [deleteExpiredPresences, deleteExpiredUploads] },
+  runMinuteJobs: {
+    intervalMinutes: 1,
+    jobs: [reconcilePayments, retryRefunds, sendOutboxMail, deleteExpiredPresences, deleteExpiredUploads],
+  },
 };

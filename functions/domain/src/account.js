@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { photoUrlSchema } from './photos.js';
-import { createTextSchema } from './schemas.js';
+import { createIntegerSchema, createTextSchema } from './schemas.js';
 
 export const MIN_AGE_YEARS = 13;
 export const MAX_INTEREST_COUNT = 10;
@@ -49,13 +49,6 @@ export function isCertainlyAdult(birthYear, now) {
   return getAgeThisYear(birthYear, now) > ADULT_AGE_YEARS;
 }
 
-const BIRTH_YEAR_MESSAGE = 'Enter your birth year with four digits, like 1996.';
-
-const birthYearSchema = z.preprocess(
-  (value) => (typeof value === 'string' ? Number(value.normalize('NFKC')) : value),
-  z.int(BIRTH_YEAR_MESSAGE).min(MIN_BIRTH_YEAR, BIRTH_YEAR_MESSAGE).max(9999, BIRTH_YEAR_MESSAGE),
-);
-
 export const updateProfileSchema = z.object({
   displayName: createTextSchema({ maxLength: 40, requiredMessage: 'Enter the name that people will see.' }),
   photoUrl: photoUrlSchema.nullable(),
@@ -66,6 +59,6 @@ export const updateProfileSchema = z.object({
 });
 
 export const createProfileSchema = updateProfileSchema.extend({
-  birthYear: birthYearSchema,
+  birthYear: createIntegerSchema(MIN_BIRTH_YEAR, 9999, 'Enter your birth year with four digits, like 1996.'),
   hasAcceptedTerms: z.literal(true, 'Accept the terms of use to continue.'),
 });

@@ -19,7 +19,7 @@ export const setBlockSchema = otherUserSchema.extend({ isBlocked: z.boolean() })
 export const setSuspensionSchema = otherUserSchema.extend({ isSuspended: z.boolean() });
 
 export const createReportSchema = z.object({
-  targetType: z.enum(['user', 'message', 'post']),
+  targetType: z.enum(['user', 'message', 'post', 'product']),
   targetId: idSchema,
   reason: z.enum(Object.keys(REPORT_REASON_LABELS)),
 });

@@ -38,6 +38,25 @@ export function createTextSchema({ maxLength, requiredMessage, isMultiline = fal
     .refine((text) => countGraphemes(text) <= maxLength, lengthMessage);
 }
 
+/** Creates the schema of a whole number from `min` to `max`, given as a number or as typed text such as "1,000". */
+export function createIntegerSchema(
+  min,
+  max,
+  message = `Enter a whole number from ${min} to ${max.toLocaleString('en')}.`,
+) {
+  function parseText(text) {
+    const digits = text
+      .normalize('NFKC')
+      .trim()
+      .replace(/[., ](?=\d{3}(?!\d))/g, '');
+    return /^\d+$/.test(digits) ? Number(digits) : NaN;
+  }
+  return z.preprocess(
+    (value) => (typeof value === 'string' ? parseText(value) : value),
+    z.int(message).min(min, message).max(max, message),
+  );
+}
+
 /** Creates the schema of a typed numeric code. Spaces and dashes are ignored, full-width digits accepted. */
 export function createDigitCodeSchema(digitCount) {
   const formatMessage = `Enter the ${digitCount}-digit code.`;

@@ -1,4 +1,12 @@
-import { createProfileSchema, HOUR_MS, updateProfileSchema } from '@rambla/domain';
+import {
+  applyForRoleSchema,
+  createProfileSchema,
+  DAY_MS,
+  decideApplicationSchema,
+  HOUR_MS,
+  updateProfileSchema,
+} from '@rambla/domain';
+import { applyForRole, decideApplication } from './applications.js';
 import { createProfile } from './createProfile.js';
 import { updateProfile } from './updateProfile.js';
 
@@ -9,5 +17,17 @@ export const accountActions = {
     schema: updateProfileSchema,
     rateLimit: { maxCount: 30, windowMs: HOUR_MS },
     handler: updateProfile,
+  },
+  applyForRole: {
+    callers: ['member'],
+    schema: applyForRoleSchema,
+    rateLimit: { maxCount: 10, windowMs: DAY_MS },
+    handler: applyForRole,
+  },
+  decideApplication: {
+    callers: ['member'],
+    role: 'admin',
+    schema: decideApplicationSchema,
+    handler: decideApplication,
   },
 };

@@ -31,6 +31,8 @@ export async function createProfile(context, { displayName, photoUrl, interests,
       lastCheckIn: null,
       blockedUserIds: [],
       blockedByUserIds: [],
+      salesCurrencies: [],
+      earnedFeeCents: {},
     });
   });
 }

@@ -1,4 +1,5 @@
 import { getDistanceMeters, isPresenceActive, NEARBY_RADIUS_METERS } from '@rambla/domain';
+import { Filter } from 'firebase-admin/firestore';
 import { getAccountRef } from '../account/references.js';
 import { getVisitorRef } from '../checkIns/visitors.js';
 import { getDocument, getRequiredDocument, listDocuments } from '../core/documents.js';
@@ -32,8 +33,24 @@ async function hasSharedGroup({ db, userId }, otherUserId) {
   return groupConversations.some(({ memberIds }) => memberIds.includes(otherUserId));
 }
 
+async function hasPurchaseBetween({ db, userId }, otherUserId) {
+  const buildPairFilter = (firstField, secondField) =>
+    Filter.or(
+      Filter.and(Filter.where(firstField, '==', userId), Filter.where(secondField, '==', otherUserId)),
+      Filter.and(Filter.where(firstField, '==', otherUserId), Filter.where(secondField, '==', userId)),
+    );
+  const purchases = await Promise.all([
+    listDocuments(db.collection('orders').where(buildPairFilter('buyerId', 'sellerId')).limit(1)),
+    listDocuments(db.collection('bookings').where(buildPairFilter('customerId', 'providerId')).limit(1)),
+  ]);
+  return purchases.flat().length > 0;
+}
+
 /** Returns the state in which the caller, who owns `account`, may start a conversation, or null if they may not. */
 export async function getPermittedState(context, account, otherUserId) {
+  if (await hasPurchaseBetween(context, otherUserId)) {
+    return 'open';
+  }
   const canRequest =
     (await isInCallerPeople(context, account, otherUserId)) || (await hasSharedGroup(context, otherUserId));
   return canRequest ? 'requested' : null;

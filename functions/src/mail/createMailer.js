@@ -6,7 +6,7 @@ const SMTP_TIMEOUT_MS = 10 * SECOND_MS;
 /** Creates a mailer that sends plain-text mail from `sender` through the server at `smtpUrl`. */
 export function createMailer({ smtpUrl, sender }) {
   return {
-    async sendMail({ to, subject, text }) {
+    async sendMail({ to, subject, text, attachments }) {
       const { createTransport } = await import('nodemailer');
       const transport = createTransport({
         url: smtpUrl,
@@ -14,7 +14,7 @@ export function createMailer({ smtpUrl, sender }) {
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,
       });
-      await transport.sendMail({ from: sender, to, subject, text });
+      await transport.sendMail({ from: sender, to, subject, text, attachments });
     },
   };
 }

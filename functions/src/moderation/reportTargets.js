@@ -3,6 +3,8 @@ import { eraseMessage } from '../chat/deleteMessages.js';
 import { getConversationRef, getMessageRef } from '../chat/references.js';
 import { assertOwner } from '../core/assertOwner.js';
 import { getRequiredDocument } from '../core/documents.js';
+import { eraseProduct } from '../market/products.js';
+import { getProductRef } from '../market/references.js';
 import { erasePost } from '../timeline/posts.js';
 import { getPostRef } from '../timeline/references.js';
 
@@ -32,5 +34,15 @@ export const REPORT_TARGETS = {
   post: {
     loadContent: ({ db }, transaction, postId) => getRequiredDocument(transaction, getPostRef(db, postId)),
     eraseContent: erasePost,
+  },
+  product: {
+    async loadContent({ db }, transaction, productId) {
+      const { sellerId, title, photoUrls } = await getRequiredDocument(
+        transaction,
+        getProductRef(db, productId),
+      );
+      return { authorId: sellerId, text: title, photoUrls };
+    },
+    eraseContent: eraseProduct,
   },
 };

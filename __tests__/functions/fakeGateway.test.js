@@ -1,0 +1,9 @@
+import { createFakeGateway } from '../../dev/functions/fakeGateway.js';
+import { describeGatewayContract } from '../support/gatewayContract.js';
+import { db } from '../support/server.js';
+
+describeGatewayContract({
+  gateway: createFakeGateway(db),
+  createApprovedToken: () => 'approved',
+  createDeclinedToken: () => 'declined',
+});

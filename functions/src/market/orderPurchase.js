@@ -1,0 +1,58 @@
+import { formatMoney } from '@rambla/domain';
+import {
+  addOrderNotification,
+  refundOutstandingUnits,
+  returnOutstandingStock,
+  writeOrder,
+} from './orderWrites.js';
+import { getDestinationRef, getHandoverRef, getOrderRef } from './references.js';
+import { reserveOrder } from './reserveOrder.js';
+import { getRequiredDocument } from '../core/documents.js';
+import { addMail } from '../mail/outbox.js';
+import { runPurchase } from '../payments/purchaseFlow.js';
+
+function buildReceipt({ buyerId, number, items, feeCents, totalCents, currency }) {
+  const lines = items.map(
+    ({ qty, title, unitCents }) => `${qty} × ${title}: ${formatMoney(qty * unitCents, currency)}`,
+  );
+  const feeLines = feeCents > 0 ? [`Courier fee: ${formatMoney(feeCents, currency)}`] : [];
+  return {
+    recipientId: buyerId,
+    subject: `Your receipt for order ${number}`,
+    paragraphs: [
+      [...lines, ...feeLines].join('\n'),
+      `Total: ${formatMoney(totalCents, currency)}`,
+      'Follow it in Rambla, under Wallet.',
+    ],
+  };
+}
+
+export const orderPurchase = {
+  name: 'order',
+  getLockKey: ({ placeId }) => placeId,
+  reserveInventory: reserveOrder,
+
+  async confirmPurchase(context, transaction, payment) {
+    const order = await getRequiredDocument(transaction, getOrderRef(context.db, payment.purchaseId));
+    // The buyer cancelled while the outcome was unknown.
+    if (order.status === 'cancelled') {
+      refundOutstandingUnits(context, transaction, { order, payment });
+      return;
+    }
+    writeOrder(context, transaction, order, { status: 'paid', paidAt: context.now });
+    addOrderNotification(context, transaction, { order, recipientId: order.sellerId, type: 'order_placed' });
+    addMail(context, transaction, buildReceipt(order));
+  },
+
+  async releaseInventory({ db }, transaction, payment) {
+    const order = await getRequiredDocument(transaction, getOrderRef(db, payment.purchaseId));
+    returnOutstandingStock(db, transaction, order);
+    [getOrderRef, getDestinationRef, getHandoverRef].forEach((getRef) =>
+      transaction.delete(getRef(db, order.id)),
+    );
+  },
+};
+
+export function createOrder(context, input) {
+  return runPurchase(context, orderPurchase, input);
+}

@@ -1,0 +1,3 @@
+export function getPaymentRef(db, paymentId) {
+  return db.collection('payments').doc(paymentId);
+}
