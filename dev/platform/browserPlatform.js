@@ -23,7 +23,11 @@ export function createDevPlatform() {
     geo: createGeo(backend, loadTileLayers),
     imagePicker,
     location: browserLocation,
-    shareText: (text) => showToast(text, 'neutral'),
+    externalApps: {
+      shareText: (text) => showToast(`A phone would share: ${text}`, 'neutral'),
+      callNumber: (phoneNumber) => showToast(`A phone would call ${phoneNumber}.`, 'neutral'),
+      openMaps: ({ lat, lng }) => showToast(`A phone would open its maps app at ${lat}, ${lng}.`, 'neutral'),
+    },
     ...serviceStandIns,
   };
 }

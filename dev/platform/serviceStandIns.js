@@ -1,4 +1,6 @@
+import { formatMoney } from '@rambla/domain';
 import { requestChoice } from '../../src/store/overlayStore.js';
+import { TEST_CARDS } from '../functions/testCards.js';
 import { PEOPLE } from '../seed/people.js';
 
 const socialSignIn = {
@@ -28,5 +30,21 @@ const socialSignIn = {
   },
 };
 
+const paymentSheet = {
+  async requestPaymentToken({ amountCents, currency }) {
+    const options = Object.entries(TEST_CARDS).map(([token, { label, caption }]) => ({
+      icon: 'card-outline',
+      label,
+      caption,
+      token,
+    }));
+    const card = await requestChoice({
+      title: `Pay ${formatMoney(amountCents, currency)} with a test card`,
+      options,
+    });
+    return card?.token ?? null;
+  },
+};
+
 /** Stand-ins for hosted services, on a phone and in a browser alike. */
-export const serviceStandIns = { socialSignIn, crashReporter: { reportError: console.error } };
+export const serviceStandIns = { socialSignIn, paymentSheet, crashReporter: { reportError: console.error } };

@@ -26,7 +26,7 @@ const PRESENT_HANDLES_BY_PLACE = {
   ],
   faro: ['nicolas', 'valentina', 'andres'],
   candombe: ['renata', 'tomas'],
-  terraza: ['paula'],
+  terraza: ['paula', 'facundo'],
   barberia: ['gonzalo'],
   lisbon: ['elena'],
   tokyo: ['santiago'],

@@ -38,7 +38,7 @@ export const PEOPLE = [
   definePerson('Andrés Molina', 'vinyl coffee cinema live_music'),
   definePerson('Carla Núñez', 'hiking pets running', 'An admin'),
   definePerson('Elena Bravo', 'travel wine cooking'),
-  definePerson('Facundo Leal', 'football beach cycling'),
+  definePerson('Facundo Leal', 'football beach cycling', 'A courier'),
   definePerson('Gonzalo Vera', 'football vinyl'),
   definePerson('Paula Ibarra', 'yoga coffee languages'),
   definePerson('Renata Luz', 'live_music dancing art'),

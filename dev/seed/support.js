@@ -1,4 +1,5 @@
 import { addMilliseconds, MINUTE_MS } from '@rambla/domain';
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 /** Returns the context override that runs an action `minuteCount` minutes in the past. */
@@ -20,4 +21,17 @@ export async function uploadSeedPhoto(server, user, photoName) {
 export async function createByHandle(definitions, createRecord) {
   const entries = definitions.map(async (definition) => [definition.handle, await createRecord(definition)]);
   return Object.fromEntries(await Promise.all(entries));
+}
+
+export function buildPayment(expectedTotalCents) {
+  return { requestId: randomUUID(), expectedTotalCents, paymentToken: 'approved' };
+}
+
+/** Makes `applicant` a courier, or an operator of `placeId`, through an application that `admin` approves. */
+export async function approveRole(server, { admin, applicant, role, placeId = null }) {
+  await server.runAction(applicant, 'applyForRole', { role, placeId, message: 'Please approve me.' });
+  await server.runAction(admin, 'decideApplication', {
+    applicationId: `${applicant.id}_${placeId ?? role}`,
+    isApproved: true,
+  });
 }

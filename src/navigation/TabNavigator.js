@@ -8,6 +8,7 @@ import {
   useUnreadNotificationCount,
 } from '../hooks/notifications/useNotifications.js';
 import { ProfileScreen } from '../screens/account/ProfileScreen.js';
+import { WalletScreen } from '../screens/account/WalletScreen.js';
 import { ChatsScreen } from '../screens/chat/ChatsScreen.js';
 import { HotPlacesScreen } from '../screens/heat/HotPlacesScreen.js';
 import { HomeMapScreen } from '../screens/places/HomeMapScreen.js';
@@ -39,6 +40,7 @@ export function TabNavigator() {
         component={ChatsScreen}
         options={{ icon: 'chatbubbles-outline', tabBarBadge: chatsBadgeCount }}
       />
+      <Tab.Screen name="Wallet" component={WalletScreen} options={{ icon: 'wallet-outline' }} />
       <Tab.Screen name="Profile" component={ProfileScreen} options={{ icon: 'person-outline' }} />
     </Tab.Navigator>
   );

@@ -1,4 +1,5 @@
 import { TabNavigator } from './TabNavigator.js';
+import { ApplyScreen } from '../screens/account/ApplyScreen.js';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen.js';
 import { ProfileSetupScreen } from '../screens/account/ProfileSetupScreen.js';
 import { SettingsScreen } from '../screens/account/SettingsScreen.js';
@@ -10,10 +11,19 @@ import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { ChatRequestsScreen } from '../screens/chat/ChatRequestsScreen.js';
 import { ChatScreen } from '../screens/chat/ChatScreen.js';
+import { CourierJobsScreen } from '../screens/deliveries/CourierJobsScreen.js';
+import { DeliveryHistoryScreen } from '../screens/deliveries/DeliveryHistoryScreen.js';
+import { HandoverScreen } from '../screens/deliveries/HandoverScreen.js';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen.js';
 import { EditGroupScreen } from '../screens/groups/EditGroupScreen.js';
 import { GroupScreen } from '../screens/groups/GroupScreen.js';
+import { CartScreen } from '../screens/market/CartScreen.js';
+import { OrderScreen } from '../screens/market/OrderScreen.js';
+import { ProductFormScreen } from '../screens/market/ProductFormScreen.js';
+import { ProductScreen } from '../screens/market/ProductScreen.js';
+import { SellerOrdersScreen } from '../screens/market/SellerOrdersScreen.js';
 import { GameScreen } from '../screens/matching/GameScreen.js';
+import { ApplicationsScreen } from '../screens/moderation/ApplicationsScreen.js';
 import { BlockedUsersScreen } from '../screens/moderation/BlockedUsersScreen.js';
 import { PostReviewScreen } from '../screens/moderation/PostReviewScreen.js';
 import { ReportsScreen } from '../screens/moderation/ReportsScreen.js';
@@ -54,6 +64,17 @@ const MEMBER_ROUTES = {
   Reports: { component: ReportsScreen },
 
   Game: { component: GameScreen },
+
+  Product: { component: ProductScreen },
+  ProductForm: { component: ProductFormScreen, options: MODAL_OPTIONS },
+  Cart: { component: CartScreen },
+  Order: { component: OrderScreen },
+  SellerOrders: { component: SellerOrdersScreen },
+  CourierJobs: { component: CourierJobsScreen },
+  DeliveryHistory: { component: DeliveryHistoryScreen },
+  Handover: { component: HandoverScreen, options: MODAL_OPTIONS },
+  Apply: { component: ApplyScreen, options: MODAL_OPTIONS },
+  Applications: { component: ApplicationsScreen },
 };
 
 /** The stack's routes for each session status. The first of each is its initial route. */

@@ -14,6 +14,8 @@ export function createPlatform(settings) {
     backend,
     crashReporter,
     socialSignIn: createSocialSignIn(settings),
+    // No provider is chosen. See docs/payments.md for the adapter that goes here.
+    paymentSheet: null,
     ...createDeviceAdapters(backend),
   };
 }

@@ -1,4 +1,4 @@
-import { Share } from 'react-native';
+import { externalApps } from './externalApps.js';
 import { createGeo } from './geo.js';
 import { imagePicker } from './imagePicker.js';
 import { deviceLocation } from './location.js';
@@ -13,6 +13,6 @@ export function createDeviceAdapters(backend) {
     geo: createGeo(backend, unpackTileLayers),
     imagePicker,
     location: deviceLocation,
-    shareText: (message) => Share.share({ message }),
+    externalApps,
   };
 }

@@ -1,5 +1,5 @@
-import { SECOND_MS } from '@rambla/domain';
-import { formatCount } from './formatText.js';
+import { formatMoney, SECOND_MS } from '@rambla/domain';
+import { formatCount, formatDistance } from './formatText.js';
 import { formatDuration } from './formatTime.js';
 
 /** The sentence for each DomainError code, as a function of the error's values. */
@@ -53,6 +53,32 @@ export const ERROR_MESSAGES = {
   user_unavailable: () => 'This person is not available.',
   chat_not_allowed: () =>
     'You can message people listed at the place where you are checked in, and anyone with whom you share a group, match, order or booking.',
+
+  // payments
+  money_invalid: ({ currency }) => `Enter an amount in ${currency}, like 250.`,
+  money_ambiguous: ({ text, wholeAmount }) =>
+    `“${text}” could be thousands or decimals. Type ${wholeAmount} without a separator, or fewer decimals.`,
+  money_too_precise: ({ currency, digitCount }) =>
+    `${currency} has ${digitCount === 0 ? 'no' : `only ${digitCount}`} decimals.`,
+  money_too_large: () => 'That amount is too large.',
+  payments_unavailable: () =>
+    'Payments are not available in this app. Free items and booking requests still work.',
+  payment_declined: () => 'Your payment was declined. Try another way to pay.',
+  price_changed: ({ totalCents, currency }) =>
+    `The total is now ${formatMoney(totalCents, currency)}. You were not charged.`,
+
+  // market and deliveries
+  cart_invalid: () => 'A cart can hold only one seller’s products at one place.',
+  product_unavailable: ({ title }) => `${title} is no longer for sale. You were not charged.`,
+  insufficient_stock: ({ title, stock }) =>
+    `${stock > 0 ? `Only ${stock} of ${title} left` : `${title} is sold out`}. You were not charged.`,
+  delivery_not_offered: ({ title, delivery }) => `${title} is not offered with ${delivery}.`,
+  destination_too_far: ({ maxDistanceMeters }) =>
+    `Couriers deliver within ${formatDistance(maxDistanceMeters)} of the place.`,
+  order_not_cancellable: () => 'This order can no longer be cancelled.',
+  received_qty_invalid: () => 'That is more than was ordered.',
+  delivery_not_open: () => 'This job is no longer open.',
+  handover_code_incorrect: () => 'That code is not right. Ask the buyer to read it again.',
 };
 
 export function getErrorMessage(error) {

@@ -1,4 +1,4 @@
-import { INTEREST_LABELS, sliceGraphemes } from '@rambla/domain';
+import { formatMoney, INTEREST_LABELS, sliceGraphemes } from '@rambla/domain';
 
 /** Joins the truthy `parts` with a middle dot. */
 export function joinDetails(...parts) {
@@ -8,6 +8,10 @@ export function joinDetails(...parts) {
 /** Returns `count` with its noun: "1 place", "3 places". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+}
+
+export function formatPrice(amountCents, currency) {
+  return amountCents === 0 ? 'Free' : formatMoney(amountCents, currency);
 }
 
 export function formatDistance(distanceMeters) {

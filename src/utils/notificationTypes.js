@@ -1,4 +1,12 @@
-/** For each notification type: its icon, its sentence, and the `[routeName, params]` that it opens, if any. */
+function defineOrderType(icon, predicate) {
+  return ({ orderId, orderNumber }) => ({
+    icon,
+    text: `Order ${orderNumber} ${predicate}.`,
+    route: ['Order', { orderId }],
+  });
+}
+
+/** For each notification type: its icon, its sentence, and the `[routeName, params]` that it opens. */
 export const NOTIFICATION_TYPES = {
   group_join_requested: ({ actorName, groupName, groupId }) => ({
     icon: 'person-add-outline',
@@ -24,6 +32,22 @@ export const NOTIFICATION_TYPES = {
     icon: 'heart-outline',
     text: `You and ${actorName} are a match.`,
     route: ['Chat', { conversationId }],
+  }),
+  order_placed: defineOrderType('receipt-outline', 'is paid and waits for you'),
+  order_cancelled: defineOrderType('close-circle-outline', 'was cancelled by the buyer'),
+  order_preparing: defineOrderType('receipt-outline', 'is being prepared'),
+  order_picked_up: defineOrderType('bicycle-outline', 'is on its way'),
+  order_refunded: defineOrderType('cash-outline', 'was refunded by the seller'),
+  delivery_failed: defineOrderType('alert-circle-outline', 'could not be delivered'),
+  delivery_withdrawn: ({ orderNumber }) => ({
+    icon: 'bicycle-outline',
+    text: `Order ${orderNumber} no longer needs a courier.`,
+    route: ['CourierJobs'],
+  }),
+  application_decided: ({ role, placeId, isApproved }) => ({
+    icon: 'briefcase-outline',
+    text: `Your application as ${role} was ${isApproved ? 'approved' : 'not approved'}.`,
+    route: placeId ? ['OperatorConsole', { placeId }] : ['CourierJobs'],
   }),
   post_needs_review: ({ placeId }) => ({
     icon: 'flag-outline',

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { createEmulatorBackend } from '../../../dev/platform/emulatorBackend.js';
 import { serviceStandIns } from '../../../dev/platform/serviceStandIns.js';
 import { LOOPBACK_HOST } from '../../../dev/settings.js';
+import { externalApps } from '../../../src/platform/externalApps.js';
 import { createGeo } from '../../../src/platform/geo.js';
 import { createAuthPersistence } from '../../../src/services/authPersistence.js';
 
@@ -45,7 +46,7 @@ export function createTestPlatform() {
     MapCircle: View,
     geo: createGeo(backend, async () => []),
     location: createLocationFake(null),
-    shareText: jest.fn(),
+    externalApps,
     ...serviceStandIns,
   };
 }

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useOwnProfile } from '../../hooks/auth/useSession.js';
+import { useSellerOrders } from '../../hooks/market/useOrders.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
+import { CountBadge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
 import { Icon } from '../ui/Icon.js';
 import { SectionHeader } from '../ui/SectionHeader.js';
@@ -10,6 +12,21 @@ import { Touchable } from '../ui/Touchable.js';
 
 // A tool without a `role` is offered to everyone.
 const TOOLS = [
+  {
+    role: 'seller',
+    icon: 'receipt-outline',
+    title: 'Seller orders',
+    caption: 'Today’s queue',
+    routeName: 'SellerOrders',
+  },
+  { icon: 'bicycle-outline', title: 'Courier jobs', caption: 'Deliver and earn', routeName: 'CourierJobs' },
+  {
+    role: 'admin',
+    icon: 'file-tray-outline',
+    title: 'Applications',
+    caption: 'Couriers, operators',
+    routeName: 'Applications',
+  },
   {
     role: 'admin',
     icon: 'flag-outline',
@@ -24,10 +41,10 @@ export function WorkTools() {
   const navigation = useNavigation();
   const { roles } = useOwnProfile();
   const tools = TOOLS.filter(({ role }) => !role || roles.includes(role));
+  const waitingCounts = {
+    SellerOrders: useSellerOrders('new', { isEnabled: roles.includes('seller') }).data?.length,
+  };
 
-  if (tools.length === 0) {
-    return null;
-  }
   return (
     <>
       <SectionHeader title="Work tools" />
@@ -35,7 +52,10 @@ export function WorkTools() {
         {tools.map(({ icon, title, caption, routeName }) => (
           <Touchable key={routeName} onPress={() => navigation.navigate(routeName)} style={styles.tool}>
             <Card style={styles.card}>
-              <Icon name={icon} color="accentText" />
+              <Row justify="space-between">
+                <Icon name={icon} color="accentText" />
+                <CountBadge count={waitingCounts[routeName]} />
+              </Row>
               <Column gap="xxs">
                 <Text variant="subtitle">{title}</Text>
                 <Text variant="caption" color="textSecondary">

@@ -7,8 +7,8 @@ import { Column, Row } from '../ui/Stack.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
-/** Reported `content`, `{ authorId, text, photoUrls }`, above the moderator's buttons in `children`. */
-export function ReportedContentCard({ content: { authorId, text, photoUrls }, caption, badge, children }) {
+/** The `content` to decide on, `{ authorId, text, photoUrls }`, above the moderator's buttons in `children`. */
+export function ReviewCard({ content: { authorId, text, photoUrls }, caption, badge, children }) {
   const navigation = useNavigation();
   const { data: author } = useUser(authorId);
 

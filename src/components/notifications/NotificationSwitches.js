@@ -7,6 +7,10 @@ import { SwitchRow } from '../ui/SwitchRow.js';
 
 const SWITCHES = {
   social: { icon: 'chatbubbles-outline', title: 'Messages and matches' },
+  commerce: { icon: 'receipt-outline', title: 'Orders, bookings and events' },
+  prizes: { icon: 'gift-outline', title: 'Prizes' },
+  email: { icon: 'mail-outline', title: 'E-mail', caption: 'Receipts, booking changes and prizes' },
+  reminders: { icon: 'alarm-outline', title: 'Reminders', caption: 'Before bookings and events' },
 };
 
 export function NotificationSwitches() {

@@ -1,40 +1,36 @@
-import { useStyles, useTheme } from '../../theme/ThemeProvider.js';
 import { CATEGORY_DETAILS } from '../../utils/placeCategories.js';
 import { Icon } from '../ui/Icon.js';
 import { Photo } from '../ui/Photo.js';
+import { PhotoCard, Thumbnail } from '../ui/Thumbnail.js';
 
-export const BANNER_HEIGHT = 148;
+// Each shows the cover photo of `place`, or its category icon on a gradient, and is empty while `place` is undefined.
 
-/** The cover photo of `place`, or its category icon on a gradient. It is empty while `place` is undefined. */
+export const BANNER_ASPECT_RATIO = 7 / 3;
+
+function getPhotoProps(place) {
+  return {
+    photoUrl: place?.photoUrl,
+    recordId: place?.id,
+    icon: CATEGORY_DETAILS[place?.category ?? 'other'].icon,
+  };
+}
+
 export function PlacePhoto({ place, sizeName, iconSize, style }) {
-  const { icon } = CATEGORY_DETAILS[place?.category ?? 'other'];
-
+  const { icon, ...photoProps } = getPhotoProps(place);
   return (
     <Photo
-      photoUrl={place?.photoUrl}
+      {...photoProps}
       sizeName={sizeName}
-      recordId={place?.id}
       placeholder={<Icon name={icon} size={iconSize} color="onMedia" />}
       style={style}
     />
   );
 }
 
-export function PlaceThumbnail({ place, size = 'thumbnail' }) {
-  const { radii, sizes } = useTheme();
-  return (
-    <PlacePhoto
-      place={place}
-      style={{ width: sizes[size], height: sizes[size], borderRadius: radii.thumbnail }}
-    />
-  );
+export function PlaceThumbnail({ place }) {
+  return <Thumbnail {...getPhotoProps(place)} />;
 }
 
 export function PlaceBanner({ place }) {
-  const styles = useStyles(createStyles);
-  return <PlacePhoto place={place} sizeName="full" iconSize="iconLarge" style={styles.banner} />;
+  return <PhotoCard {...getPhotoProps(place)} aspectRatio={BANNER_ASPECT_RATIO} />;
 }
-
-const createStyles = ({ radii }) => ({
-  banner: { width: '100%', height: BANNER_HEIGHT, borderRadius: radii.card },
-});

@@ -1,17 +1,9 @@
-import { BANNER_HEIGHT } from './PlacePhoto.js';
-import { SIZES } from '../../theme/themes.js';
+import { BANNER_ASPECT_RATIO } from './PlacePhoto.js';
 import { EmptyView } from '../ui/EmptyView.js';
-import { Skeleton, SkeletonGroup } from '../ui/Skeleton.js';
+import { CardSkeleton } from '../ui/Skeleton.js';
 
 export function PlaceSkeleton() {
-  return (
-    <SkeletonGroup gap="lg" hasGutter>
-      <Skeleton height={BANNER_HEIGHT} radius="card" />
-      <Skeleton width="55%" height={SIZES.avatarSmall} />
-      <Skeleton width="80%" />
-      <Skeleton width="40%" />
-    </SkeletonGroup>
-  );
+  return <CardSkeleton aspectRatio={BANNER_ASPECT_RATIO} />;
 }
 
 export function MissingPlaceView({ isCompact }) {

@@ -24,7 +24,7 @@ export function CodeField({ control, name, label, digitCount, onComplete }) {
     const digits = text.normalize('NFKC').replace(/\D/g, '').slice(0, digitCount);
     onChange(digits);
     if (digits.length === digitCount && digits !== value) {
-      onComplete();
+      onComplete?.();
     }
   }
 

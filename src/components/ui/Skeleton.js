@@ -42,7 +42,27 @@ export function ListSkeleton({ leadingSize = 'avatar', rowCount = 5 }) {
   );
 }
 
-const createStyles = ({ colors, sizes, spacing }) => ({
+/** Stands for photo cards of `aspectRatio`, side by side. */
+export function CardSkeleton({ aspectRatio, columnCount = 1 }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <SkeletonGroup paddingTop="lg" hasGutter>
+      <Row gap="md">
+        {Array.from({ length: columnCount }, (_value, index) => (
+          <Column key={index} gap="md" isFlexible>
+            <View style={[styles.photo, { aspectRatio }]} />
+            <Skeleton width="60%" />
+            <Skeleton width="35%" />
+          </Column>
+        ))}
+      </Row>
+    </SkeletonGroup>
+  );
+}
+
+const createStyles = ({ colors, radii, sizes, spacing }) => ({
+  photo: { borderRadius: radii.card, backgroundColor: colors.mutedFill },
   row: {
     marginHorizontal: spacing.gutter,
     paddingVertical: spacing.md,

@@ -1,5 +1,5 @@
 import { REPORT_COUNT_TO_HIDE_POST } from '@rambla/domain';
-import { ReportedContentCard } from '../../components/moderation/ReportedContentCard.js';
+import { ReviewCard } from '../../components/moderation/ReviewCard.js';
 import { Button } from '../../components/ui/Button.js';
 import { EmptyView } from '../../components/ui/EmptyView.js';
 import { QueryList } from '../../components/ui/QueryList.js';
@@ -32,7 +32,7 @@ export function PostReviewScreen({ route }) {
           />
         }
         renderItem={({ item: post }) => (
-          <ReportedContentCard content={post} caption={`Hidden after ${REPORT_COUNT_TO_HIDE_POST} reports`}>
+          <ReviewCard content={post} caption={`Hidden after ${REPORT_COUNT_TO_HIDE_POST} reports`}>
             <Button
               {...buttonProps}
               label="Restore"
@@ -45,7 +45,7 @@ export function PostReviewScreen({ route }) {
               variant="danger"
               onPress={() => confirmAndMutate(REMOVE_QUESTION, { postId: post.id, decision: 'remove' })}
             />
-          </ReportedContentCard>
+          </ReviewCard>
         )}
       />
     </ScreenLayout>

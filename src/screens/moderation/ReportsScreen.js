@@ -1,5 +1,5 @@
 import { REPORT_REASON_LABELS } from '@rambla/domain';
-import { ReportedContentCard } from '../../components/moderation/ReportedContentCard.js';
+import { ReviewCard } from '../../components/moderation/ReviewCard.js';
 import { Badge } from '../../components/ui/Badge.js';
 import { Button } from '../../components/ui/Button.js';
 import { EmptyView } from '../../components/ui/EmptyView.js';
@@ -54,7 +54,7 @@ export function ReportsScreen() {
           />
         }
         renderItem={({ item: report }) => (
-          <ReportedContentCard
+          <ReviewCard
             content={report}
             caption={joinDetails(
               formatCount(report.openCount, 'report'),
@@ -74,7 +74,7 @@ export function ReportsScreen() {
               variant="danger"
               onPress={() => showSanctions(report)}
             />
-          </ReportedContentCard>
+          </ReviewCard>
         )}
       />
     </ScreenLayout>

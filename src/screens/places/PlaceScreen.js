@@ -1,4 +1,5 @@
 import { GroupsTab } from '../../components/groups/GroupsTab.js';
+import { MarketTab } from '../../components/market/MarketTab.js';
 import { PeopleTab } from '../../components/places/PeopleTab.js';
 import { PlacePage } from '../../components/places/PlacePage.js';
 import { MissingPlaceView, PlaceSkeleton } from '../../components/places/PlaceStates.js';
@@ -10,6 +11,7 @@ const TABS = [
   { value: 'timeline', label: 'Timeline', Content: TimelineTab },
   { value: 'groups', label: 'Groups', Content: GroupsTab },
   { value: 'people', label: 'People', Content: PeopleTab },
+  { value: 'market', label: 'Market', Content: MarketTab },
 ];
 
 export function PlaceScreen({ navigation, route }) {

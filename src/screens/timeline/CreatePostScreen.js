@@ -1,15 +1,14 @@
 import { createPostSchema, MAX_POST_LENGTH, MAX_POST_PHOTO_COUNT } from '@rambla/domain';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { PhotosField } from '../../components/photos/PhotosField.js';
 import { FormLayout } from '../../components/ui/FormLayout.js';
 import { TextField } from '../../components/ui/TextField.js';
 import { useCreatePost } from '../../hooks/timeline/usePosts.js';
+import { useRandomId } from '../../hooks/useRandomId.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
 export function CreatePostScreen({ route }) {
   const { place } = route.params;
-  const [postId] = useState(randomUUID);
+  const postId = useRandomId();
   const form = useSchemaForm(createPostSchema, { postId, placeId: place.id, text: '', photoUrls: [] });
   const createPost = useCreatePost();
 

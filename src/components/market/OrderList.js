@@ -1,0 +1,50 @@
+import { MINUTE_MS } from '@rambla/domain';
+import { useNavigation } from '@react-navigation/native';
+import { OrderBadge } from './OrderBadge.js';
+import { ProductThumbnail } from './ProductPhoto.js';
+import { useProduct } from '../../hooks/market/useProducts.js';
+import { useNow } from '../../hooks/useNow.js';
+import { formatPrice, joinDetails } from '../../utils/formatText.js';
+import { formatRecentTime } from '../../utils/formatTime.js';
+import { Caption } from '../ui/Caption.js';
+import { ListRow } from '../ui/ListRow.js';
+import { QueryList } from '../ui/QueryList.js';
+import { ListSkeleton } from '../ui/Skeleton.js';
+import { Column } from '../ui/Stack.js';
+
+export function OrderList(listProps) {
+  const now = useNow(MINUTE_MS);
+  return (
+    <QueryList
+      skeleton={<ListSkeleton leadingSize="thumbnail" />}
+      renderItem={({ item: order }) => <OrderRow order={order} now={now} />}
+      {...listProps}
+    />
+  );
+}
+
+function OrderRow({ order, now }) {
+  const navigation = useNavigation();
+  const { data: firstProduct } = useProduct(order.items[0].productId);
+
+  return (
+    <ListRow
+      leading={<ProductThumbnail product={firstProduct} />}
+      title={`Order ${order.number}`}
+      caption={order.items.map(({ qty, title }) => `${qty} × ${title}`).join(', ')}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <OrderBadge order={order} />
+          <Caption
+            content={joinDetails(
+              formatPrice(order.totalCents, order.currency),
+              formatRecentTime(order.createdAt, now),
+            )}
+          />
+        </Column>
+      }
+      hasChevron={false}
+      onPress={() => navigation.navigate('Order', { orderId: order.id })}
+    />
+  );
+}

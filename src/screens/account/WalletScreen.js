@@ -1,0 +1,25 @@
+import { BuyerOrders } from '../../components/market/BuyerOrders.js';
+import { TabHeader } from '../../components/ui/ScreenHeader.js';
+import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
+import { SegmentedControl } from '../../components/ui/SegmentedControl.js';
+import { Column } from '../../components/ui/Stack.js';
+
+const SECTIONS = [{ value: 'orders', label: 'Orders', Content: BuyerOrders }];
+
+export function WalletScreen({ navigation, route }) {
+  const section = SECTIONS.find(({ value }) => value === route.params?.section) ?? SECTIONS[0];
+
+  return (
+    <ScreenLayout header={<TabHeader text="Your wallet" accentWord="wallet" />}>
+      <Column hasGutter>
+        <SegmentedControl
+          label="Wallet section"
+          options={SECTIONS}
+          value={section.value}
+          onChange={(value) => navigation.setParams({ section: value })}
+        />
+      </Column>
+      <section.Content emptyAction={{ label: 'Find a place', onPress: () => navigation.navigate('Map') }} />
+    </ScreenLayout>
+  );
+}
