@@ -189,6 +189,38 @@ service cloud.firestore {
       allow read: if hasRole('courier') && (resource.data.status == 'open' || isUser(resource.data.courierId));
     }
 
+    // bookings
+
+    match /calendars/{calendarId} {
+      allow read: if isMember();
+
+      match /availability/{monthKey} {
+        allow read: if isMember();
+      }
+    }
+
+    match /bookings/{bookingId} {
+      allow read: if isMember() && (isUser(resource.data.customerId) || isUser(resource.data.providerId));
+    }
+
+    // events
+
+    match /events/{eventId} {
+      function canReadEvent(event) {
+        return isMember() && (event.published == true || isUser(event.organiserId));
+      }
+
+      allow read: if canReadEvent(resource.data);
+
+      match /ticketTypes/{ticketTypeId} {
+        allow list: if canReadEvent(get(/databases/$(database)/documents/events/$(eventId)).data);
+      }
+    }
+
+    match /tickets/{ticketId} {
+      allow list: if isMember() && isUser(resource.data.holderId);
+    }
+
     // moderation
 
     match /reports/{reportId} {

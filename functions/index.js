@@ -17,7 +17,9 @@ function getRequiredValue(parameter) {
 export const {
   account,
   auth,
+  bookings,
   checkIns,
+  events,
   market,
   onMessageCreated,
   photos,

@@ -4,7 +4,9 @@ import { createFunctions } from '../../functions/src/createFunctions.js';
 export const {
   account,
   auth,
+  bookings,
   checkIns,
+  events,
   market,
   onMessageCreated,
   photos,

@@ -1,9 +1,13 @@
 import { accountActions } from './account/actions.js';
 import { authActions } from './auth/actions.js';
+import { bookingActions } from './bookings/actions.js';
+import { closeDueBookings } from './bookings/bookingChanges.js';
 import { chatActions } from './chat/actions.js';
 import { checkInActions } from './checkIns/actions.js';
 import { deleteExpiredPresences } from './checkIns/deleteExpiredPresences.js';
 import { deliveryActions } from './deliveries/actions.js';
+import { eventActions } from './events/actions.js';
+import { syncEventTickets } from './events/syncEventTickets.js';
 import { groupActions } from './groups/actions.js';
 import { recomputeHeatScores } from './heat/recomputeHeatScores.js';
 import { sendOutboxMail } from './mail/outbox.js';
@@ -27,6 +31,8 @@ export const CALLABLES = {
   checkIns: { actions: checkInActions },
   social: { actions: { ...timelineActions, ...groupActions, ...chatActions, ...matchingActions } },
   market: { actions: { ...marketActions, ...deliveryActions } },
+  bookings: { actions: bookingActions },
+  events: { actions: eventActions },
   photos: { actions: photoActions, options: { memory: '1GiB', concurrency: 4 } },
   places: { actions: placeActions, options: { memory: '1GiB' } },
 };
@@ -36,6 +42,14 @@ export const SCHEDULES = {
   runHeatJob: { intervalMinutes: 15, jobs: [recomputeHeatScores] },
   runMinuteJobs: {
     intervalMinutes: 1,
-    jobs: [reconcilePayments, retryRefunds, sendOutboxMail, deleteExpiredPresences, deleteExpiredUploads],
+    jobs: [
+      reconcilePayments,
+      retryRefunds,
+      sendOutboxMail,
+      closeDueBookings,
+      syncEventTickets,
+      deleteExpiredPresences,
+      deleteExpiredUploads,
+    ],
   },
 };

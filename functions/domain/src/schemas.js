@@ -18,6 +18,23 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
 
 export const emptySchema = z.object({});
 
+/** Epoch milliseconds, up to the year 2200. */
+export const timeSchema = z.int().min(0).max(Date.UTC(2200, 0));
+
+export const localDateSchema = z.iso.date();
+
+export const periodFields = { startsAt: timeSchema, endsAt: timeSchema };
+
+/** For `.check()` on an object schema that has periodFields. */
+export const PERIOD_CHECK = z.refine(({ startsAt, endsAt }) => startsAt < endsAt, {
+  path: ['endsAt'],
+  error: 'The end must be after the start.',
+});
+
+export function hasUniqueValues(items, fieldName) {
+  return new Set(items.map((item) => item[fieldName])).size === items.length;
+}
+
 export const pointSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),

@@ -24,3 +24,40 @@ export function formatInTimeZone(time, timeZone, template) {
 export function formatDeviceTime(time, template) {
   return dayjs(time).format(template);
 }
+
+// A local date is a "YYYY-MM-DD" string and a clock time an "HH:mm" string; neither has a time zone.
+
+const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+
+export function getLocalDate(time, timeZone) {
+  return formatInTimeZone(time, timeZone, LOCAL_DATE_FORMAT);
+}
+
+export function formatLocalDate(localDate, template) {
+  return dayjs.utc(localDate).format(template);
+}
+
+export function addToLocalDate(localDate, count, unit = 'day') {
+  return dayjs.utc(localDate).add(count, unit).format(LOCAL_DATE_FORMAT);
+}
+
+/** Returns the local dates from `firstDate` up to, but without, `endDate`. */
+export function listLocalDates(firstDate, endDate) {
+  const length = dayjs.utc(endDate).diff(dayjs.utc(firstDate), 'day');
+  return Array.from({ length }, (_value, index) => addToLocalDate(firstDate, index));
+}
+
+/** Returns 0 for Monday to 6 for Sunday. */
+export function getWeekdayIndex(localDate) {
+  return (dayjs.utc(localDate).day() + 6) % 7;
+}
+
+/** Returns "YYYY-MM". */
+export function getMonthKey(localDate) {
+  return localDate.slice(0, 7);
+}
+
+/** Returns the epoch milliseconds of a wall-clock time. One that daylight saving skips moves forward. */
+export function getZonedTime(localDate, clockTime, timeZone) {
+  return dayjs.tz(`${localDate} ${clockTime}`, timeZone).valueOf();
+}

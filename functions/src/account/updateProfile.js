@@ -1,6 +1,7 @@
 import { getUserRef } from './references.js';
 import { renameVisitor } from '../checkIns/visitors.js';
 import { getRequiredDocument } from '../core/documents.js';
+import { renameTicketHolder } from '../events/syncEventTickets.js';
 import { syncPlayer } from '../matching/players.js';
 import { replacePhotos } from '../photos/attachments.js';
 
@@ -17,6 +18,7 @@ export async function updateProfile(context, { displayName, photoUrl, interests 
 
   await syncPlayer(context);
   if (displayName !== previousName) {
-    await renameVisitor(db, { id: userId, displayName });
+    const user = { id: userId, displayName };
+    await Promise.all([renameVisitor(db, user), renameTicketHolder(db, user)]);
   }
 }

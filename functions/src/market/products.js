@@ -5,6 +5,7 @@ import { getAccountRef } from '../account/references.js';
 import { grantRole } from '../account/roles.js';
 import { assertOwner } from '../core/assertOwner.js';
 import { getDocument, getRequiredDocument } from '../core/documents.js';
+import { getEventRef } from '../events/references.js';
 import { replacePhotos } from '../photos/attachments.js';
 import { getPlaceRef } from '../places/references.js';
 
@@ -15,12 +16,22 @@ function assertEditable(userId, product) {
   }
 }
 
+async function assertOwnEvent({ db, userId }, { eventId, placeId }) {
+  const event = await getRequiredDocument(db, getEventRef(db, eventId));
+  if (event.organiserId !== userId || event.placeId !== placeId) {
+    throw new DomainError('forbidden');
+  }
+}
+
 export async function saveProduct(
   context,
   { productId, editId, placeId, eventId, stock, previousStock, ...details },
 ) {
   const { db, userId, now } = context;
   const { currency } = await getRequiredDocument(db, getPlaceRef(db, placeId));
+  if (eventId) {
+    await assertOwnEvent(context, { eventId, placeId });
+  }
   const productRef = getProductRef(db, productId);
   const newProduct = {
     placeId,

@@ -3,11 +3,13 @@ import { keyBy } from 'es-toolkit/array';
 import { settlePayment } from './purchaseFlow.js';
 import { getPaymentRef } from './references.js';
 import { recordRefund, runRefundingTransaction } from './refunds.js';
+import { bookingPurchase } from '../bookings/bookingPurchase.js';
 import { getRequiredDocument } from '../core/documents.js';
 import { processDueRecords } from '../core/jobs.js';
+import { ticketPurchase } from '../events/ticketPurchase.js';
 import { orderPurchase } from '../market/orderPurchase.js';
 
-const PURCHASE_KINDS = keyBy([orderPurchase], (kind) => kind.name);
+const PURCHASE_KINDS = keyBy([orderPurchase, bookingPurchase, ticketPurchase], (kind) => kind.name);
 
 const CHARGE_TIMEOUT_MS = 10 * MINUTE_MS;
 const LATE_CHARGE_WINDOW_MS = DAY_MS;

@@ -9,7 +9,7 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const WEBP_QUALITY = 78;
 const DOWNSCALE_FACTOR = 0.8;
 
-const THUMBNAIL_LIMITS = { maxSidePixels: 400, maxByteCount: 40_000 };
+const THUMBNAIL_LIMITS = { maxSidePixels: 640, maxByteCount: 40_000 };
 // A Firestore document holds at most 1 MiB.
 const FULL_LIMITS = { maxSidePixels: FULL_PHOTO_SIDE_PIXELS, maxByteCount: 700_000 };
 

@@ -1,0 +1,59 @@
+import { DomainError } from '@rambla/domain';
+import { difference, uniq } from 'es-toolkit/array';
+import { getEventRef } from './references.js';
+import { getUserRef } from '../account/references.js';
+import { grantRole } from '../account/roles.js';
+import { assertOwner } from '../core/assertOwner.js';
+import { getRequiredDocument } from '../core/documents.js';
+import { addNotification } from '../notifications/addNotification.js';
+
+export function assertEventEditable(userId, event) {
+  assertOwner(userId, event.organiserId);
+  if (event.isCancelled) {
+    throw new DomainError('state_changed');
+  }
+}
+
+export function addEventNotification(context, transaction, { event, recipientId, type }) {
+  addNotification(context, transaction, {
+    recipientId,
+    type,
+    values: { eventId: event.id, title: event.title },
+  });
+}
+
+async function changeOwnEvent({ db, userId }, eventId, getChanges) {
+  const eventRef = getEventRef(db, eventId);
+
+  await db.runTransaction(async (transaction) => {
+    const event = await getRequiredDocument(transaction, eventRef);
+    assertEventEditable(userId, event);
+    transaction.update(eventRef, await getChanges(transaction, event));
+  });
+}
+
+export function publishEvent(context, { eventId }) {
+  return changeOwnEvent(context, eventId, () => ({ published: true }));
+}
+
+/** Stops sales and admission at once. syncEventTickets then refunds the tickets. */
+export function cancelEvent(context, { eventId }) {
+  return changeOwnEvent(context, eventId, (_transaction, event) => ({
+    isCancelled: true,
+    revision: event.revision + 1,
+    dueAt: context.now,
+  }));
+}
+
+export function setDoorStaff(context, { eventId, staffIds }) {
+  const { db } = context;
+
+  return changeOwnEvent(context, eventId, async (transaction, event) => {
+    for (const staffId of difference(uniq(staffIds), event.staffIds)) {
+      await getRequiredDocument(db, getUserRef(db, staffId));
+      grantRole(db, transaction, { userId: staffId, role: 'door_staff' });
+      addEventNotification(context, transaction, { event, recipientId: staffId, type: 'door_staff_added' });
+    }
+    return { staffIds: uniq(staffIds) };
+  });
+}

@@ -1,0 +1,117 @@
+import {
+  DomainError,
+  formatMoney,
+  isEventOnSale,
+  listSearchPrefixes,
+  TICKET_CODE_LENGTH,
+} from '@rambla/domain';
+import { range, sumBy } from 'es-toolkit/math';
+import { FieldValue } from 'firebase-admin/firestore';
+import { getEventRef, getTicketTypesRef } from './references.js';
+import { buildEventCopy } from './syncEventTickets.js';
+import { getUserRef } from '../account/references.js';
+import { generateBase32Code } from '../core/crypto.js';
+import { getDocuments, getRequiredDocument } from '../core/documents.js';
+import { formatMailTime } from '../mail/formatMailTime.js';
+import { addMail } from '../mail/outbox.js';
+import { assertPayeeActive } from '../payments/assertPayeeActive.js';
+import { runPurchase } from '../payments/purchaseFlow.js';
+import { recordRefund } from '../payments/refunds.js';
+
+async function reserveTickets({ db, now }, transaction, { eventId, lines }) {
+  const typeRefs = lines.map(({ ticketTypeId }) => getTicketTypesRef(db, eventId).doc(ticketTypeId));
+  const [event, ...ticketTypes] = await getDocuments(transaction, [getEventRef(db, eventId), ...typeRefs]);
+  if (!isEventOnSale(event, now) || ticketTypes.includes(null)) {
+    throw new DomainError('event_not_on_sale');
+  }
+
+  const soldLines = lines.map(({ ticketTypeId, qty }, index) => {
+    const { name, priceCents, quantity, sold } = ticketTypes[index];
+    if (sold + qty > quantity) {
+      throw new DomainError('sold_out', { ticketTypeName: name, remainingCount: quantity - sold });
+    }
+    transaction.update(typeRefs[index], { sold: sold + qty });
+    return { ticketTypeId, ticketTypeName: name, priceCents, qty };
+  });
+
+  const payee = {
+    role: 'organiser',
+    userId: event.organiserId,
+    amountCents: sumBy(soldLines, ({ priceCents, qty }) => priceCents * qty),
+  };
+  return { purchaseId: eventId, currency: event.currency, payees: [payee], details: { lines: soldLines } };
+}
+
+function releaseTickets({ db }, transaction, { purchaseId: eventId, details }) {
+  for (const { ticketTypeId, qty } of details.lines) {
+    transaction.update(getTicketTypesRef(db, eventId).doc(ticketTypeId), {
+      sold: FieldValue.increment(-qty),
+    });
+  }
+}
+
+/** Tickets exist only once they are paid, so no code is ever valid without its payment. */
+async function issueTickets(context, transaction, payment) {
+  const { db } = context;
+  const [event, holder] = await getDocuments(transaction, [
+    getEventRef(db, payment.purchaseId),
+    getUserRef(db, payment.userId),
+  ]);
+  if (event.isCancelled) {
+    releaseTickets(context, transaction, payment);
+    recordRefund(context, transaction, { payment, payees: payment.payees });
+    return;
+  }
+
+  const commonFields = {
+    eventId: event.id,
+    event: buildEventCopy(event),
+    holderId: holder.id,
+    holderPrefixes: listSearchPrefixes(holder.displayName),
+    paymentId: payment.id,
+    status: 'valid',
+    usedAt: null,
+  };
+  for (const { qty, ...line } of payment.details.lines) {
+    range(qty).forEach(() =>
+      transaction.create(db.collection('tickets').doc(), {
+        ...commonFields,
+        ...line,
+        code: generateBase32Code(TICKET_CODE_LENGTH),
+      }),
+    );
+  }
+  addMail(context, transaction, buildReceipt(event, payment));
+}
+
+function buildReceipt({ title, placeName, startsAt, timeZone }, { userId, details, amountCents, currency }) {
+  const lines = details.lines.map(
+    ({ qty, ticketTypeName, priceCents }) =>
+      `${qty} × ${ticketTypeName}: ${formatMoney(qty * priceCents, currency)}`,
+  );
+  return {
+    recipientId: userId,
+    subject: `Your tickets for ${title}`,
+    paragraphs: [
+      `${title} at ${placeName}, ${formatMailTime(startsAt, timeZone)}`,
+      lines.join('\n'),
+      `Total: ${formatMoney(amountCents, currency)}`,
+      'Your QR codes are in Rambla, under Wallet. They also work offline.',
+    ],
+  };
+}
+
+export const ticketPurchase = {
+  name: 'tickets',
+  getLockKey: ({ eventId }) => eventId,
+  reserveInventory: reserveTickets,
+  confirmPurchase: issueTickets,
+  releaseInventory: releaseTickets,
+};
+
+export async function buyTickets(context, input) {
+  // Checked outside the reservation, for which all buyers of the event queue.
+  const { organiserId } = await getRequiredDocument(context.db, getEventRef(context.db, input.eventId));
+  await assertPayeeActive(context.db, organiserId);
+  return runPurchase(context, ticketPurchase, input);
+}
