@@ -62,8 +62,15 @@ export default {
       'expo-image-picker',
       {
         photosPermission: 'Rambla uses only the photos that you choose to share.',
-        cameraPermission: false,
         microphonePermission: false,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Rambla uses the camera to scan tickets at the door.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],

@@ -34,7 +34,7 @@ test('a declined payment can be paid with another card', async () => {
 
 test('a payment whose reply is lost still opens its order, charged once', async () => {
   await openCartWith(user, product);
-  loseNextReply('market');
+  loseNextReply('createOrder');
 
   await payWith('Approve');
 

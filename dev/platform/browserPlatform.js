@@ -1,9 +1,12 @@
 import { browserLocalPersistence } from 'firebase/auth';
+import { DateTimeInput } from './browser/DateTimeInput.js';
 import { imagePicker } from './browser/imagePicker.js';
 import { MapCircle, MapMarker, MapView } from './browser/LeafletMap.js';
 import { browserLocation } from './browser/location.js';
+import { QrScanner } from './browser/QrScanner.js';
 import { loadTileLayers } from './browser/tiles.js';
 import { createEmulatorBackend } from './emulatorBackend.js';
+import { grantedPermission } from './grantedPermission.js';
 import { serviceStandIns } from './serviceStandIns.js';
 import { createGeo } from '../../src/platform/geo.js';
 import { showToast } from '../../src/store/overlayStore.js';
@@ -23,6 +26,13 @@ export function createDevPlatform() {
     geo: createGeo(backend, loadTileLayers),
     imagePicker,
     location: browserLocation,
+    DateTimeInput,
+    QrScanner,
+    cameraPermission: grantedPermission,
+    reminders: {
+      ...grantedPermission,
+      replaceAll: async (reminders) => console.debug('Reminders', reminders),
+    },
     externalApps: {
       shareText: (text) => showToast(`A phone would share: ${text}`, 'neutral'),
       callNumber: (phoneNumber) => showToast(`A phone would call ${phoneNumber}.`, 'neutral'),

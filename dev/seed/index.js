@@ -1,6 +1,8 @@
 import { seedUsers } from './account.js';
+import { seedBookings } from './bookings.js';
 import { seedChats } from './chat.js';
 import { seedCheckIns } from './checkIns.js';
+import { seedEvents } from './events.js';
 import { seedGroups } from './groups.js';
 import { seedMarket } from './market.js';
 import { seedMatching } from './matching.js';
@@ -21,6 +23,8 @@ export async function seedDatabase(server) {
   await seedChats(server, { users, groupIds });
   await seedMatching(server, { users });
   await seedMarket(server, { users, places });
+  await seedBookings(server, { users, places });
+  await seedEvents(server, { users, places });
   // The seed's own receipts would bury the sign-in codes in the terminal.
   await deleteDocuments(server.db.collection('mailOutbox'));
   await recomputeHeatScores(server.buildContext());

@@ -39,8 +39,8 @@ export const PEOPLE = [
   definePerson('Carla Núñez', 'hiking pets running', 'An admin'),
   definePerson('Elena Bravo', 'travel wine cooking'),
   definePerson('Facundo Leal', 'football beach cycling', 'A courier'),
-  definePerson('Gonzalo Vera', 'football vinyl'),
+  definePerson('Gonzalo Vera', 'football vinyl', 'A barber with a calendar'),
   definePerson('Paula Ibarra', 'yoga coffee languages'),
-  definePerson('Renata Luz', 'live_music dancing art'),
+  definePerson('Renata Luz', 'live_music dancing art', 'Organises Candombe Night'),
   definePerson('Santiago Paz', 'technology chess hiking'),
 ];

@@ -2,6 +2,8 @@ import { addMilliseconds, MINUTE_MS } from '@rambla/domain';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
+export const TIME_ZONE = 'America/Montevideo';
+
 /** Returns the context override that runs an action `minuteCount` minutes in the past. */
 export function backdateMinutes(minuteCount) {
   return { now: addMilliseconds(Date.now(), -minuteCount * MINUTE_MS) };

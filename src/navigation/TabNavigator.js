@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from './TabBar.js';
 import { useIncomingLinks } from './useIncomingLinks.js';
+import { useWalletSync } from '../hooks/account/useWalletSync.js';
 import { useUnreadMessageCount } from '../hooks/chat/useConversations.js';
 import { useOutboxRecovery } from '../hooks/chat/useOutbox.js';
 import {
   useNotificationSettings,
   useUnreadNotificationCount,
 } from '../hooks/notifications/useNotifications.js';
+import { useReminderSync } from '../hooks/notifications/useReminderSync.js';
 import { ProfileScreen } from '../screens/account/ProfileScreen.js';
 import { WalletScreen } from '../screens/account/WalletScreen.js';
 import { ChatsScreen } from '../screens/chat/ChatsScreen.js';
@@ -27,6 +29,8 @@ export function TabNavigator() {
 
   useIncomingLinks();
   useOutboxRecovery();
+  useWalletSync();
+  useReminderSync();
 
   return (
     <Tab.Navigator

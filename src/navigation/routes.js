@@ -9,11 +9,24 @@ import { AccountInactiveScreen } from '../screens/auth/AccountInactiveScreen.js'
 import { SessionLoadingScreen } from '../screens/auth/SessionLoadingScreen.js';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
+import { AgendaScreen } from '../screens/bookings/AgendaScreen.js';
+import { BookingScreen } from '../screens/bookings/BookingScreen.js';
+import { BookScreen } from '../screens/bookings/BookScreen.js';
+import { CalendarFormScreen } from '../screens/bookings/CalendarFormScreen.js';
+import { OwnCalendarsScreen } from '../screens/bookings/OwnCalendarsScreen.js';
 import { ChatRequestsScreen } from '../screens/chat/ChatRequestsScreen.js';
 import { ChatScreen } from '../screens/chat/ChatScreen.js';
 import { CourierJobsScreen } from '../screens/deliveries/CourierJobsScreen.js';
 import { DeliveryHistoryScreen } from '../screens/deliveries/DeliveryHistoryScreen.js';
 import { HandoverScreen } from '../screens/deliveries/HandoverScreen.js';
+import { AttendeesScreen } from '../screens/events/AttendeesScreen.js';
+import { DoorScreen } from '../screens/events/DoorScreen.js';
+import { EventFormScreen } from '../screens/events/EventFormScreen.js';
+import { EventScreen } from '../screens/events/EventScreen.js';
+import { ManageEventScreen } from '../screens/events/ManageEventScreen.js';
+import { OwnEventsScreen } from '../screens/events/OwnEventsScreen.js';
+import { RegionEventsScreen } from '../screens/events/RegionEventsScreen.js';
+import { TicketsScreen } from '../screens/events/TicketsScreen.js';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen.js';
 import { EditGroupScreen } from '../screens/groups/EditGroupScreen.js';
 import { GroupScreen } from '../screens/groups/GroupScreen.js';
@@ -75,6 +88,21 @@ const MEMBER_ROUTES = {
   Handover: { component: HandoverScreen, options: MODAL_OPTIONS },
   Apply: { component: ApplyScreen, options: MODAL_OPTIONS },
   Applications: { component: ApplicationsScreen },
+
+  Book: { component: BookScreen },
+  Booking: { component: BookingScreen },
+  Agenda: { component: AgendaScreen },
+  OwnCalendars: { component: OwnCalendarsScreen },
+  CalendarForm: { component: CalendarFormScreen, options: MODAL_OPTIONS },
+
+  Event: { component: EventScreen },
+  RegionEvents: { component: RegionEventsScreen },
+  Tickets: { component: TicketsScreen },
+  OwnEvents: { component: OwnEventsScreen },
+  ManageEvent: { component: ManageEventScreen },
+  EventForm: { component: EventFormScreen, options: MODAL_OPTIONS },
+  Attendees: { component: AttendeesScreen },
+  Door: { component: DoorScreen, options: MODAL_OPTIONS },
 };
 
 /** The stack's routes for each session status. The first of each is its initial route. */

@@ -1,8 +1,11 @@
+import { DateTimeInput } from './DateTimeInput.js';
 import { externalApps } from './externalApps.js';
 import { createGeo } from './geo.js';
 import { imagePicker } from './imagePicker.js';
 import { deviceLocation } from './location.js';
 import { MapCircle, MapMarker, MapView } from './MapView.js';
+import { cameraPermission, QrScanner } from './QrScanner.js';
+import { reminders } from './reminders.js';
 import { unpackTileLayers } from './tiles.js';
 
 export function createDeviceAdapters(backend) {
@@ -14,5 +17,9 @@ export function createDeviceAdapters(backend) {
     imagePicker,
     location: deviceLocation,
     externalApps,
+    DateTimeInput,
+    QrScanner,
+    cameraPermission,
+    reminders,
   };
 }

@@ -2,18 +2,12 @@ import { SECOND_MS } from '@rambla/domain';
 import { withTimeout } from 'es-toolkit/promise';
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
+import { convertToPermissionStatus } from './permissions.js';
 
 const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
 
 export const deviceLocation = {
-  /** Resolves to 'granted', 'denied', or 'undetermined' while the system would still show its dialog. */
-  async getPermissionStatus() {
-    const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
-    if (granted) {
-      return 'granted';
-    }
-    return canAskAgain ? 'undetermined' : 'denied';
-  },
+  getPermissionStatus: async () => convertToPermissionStatus(await Location.getForegroundPermissionsAsync()),
 
   requestPermission: () => Location.requestForegroundPermissionsAsync(),
 

@@ -10,6 +10,11 @@ export function ThemeProvider({ children }) {
   const themePreference = usePreferencesStore((state) => state.themePreference);
   const themeName = themePreference === 'system' ? systemThemeName : themePreference;
 
+  return <FixedTheme themeName={themeName}>{children}</FixedTheme>;
+}
+
+/** Gives `children` one theme whatever the preference: for a white ticket or the venue display. */
+export function FixedTheme({ themeName, children }) {
   return <ThemeContext value={THEMES[themeName]}>{children}</ThemeContext>;
 }
 

@@ -40,7 +40,6 @@ export const COLORS = {
     successText: '#7A9B6A',
     dangerText: '#DB7F8C',
     warningText: '#C9A24B',
-    glow: '#3D2817',
     shadow: applyOpacity(SCRIM, 0.5),
     mapWater: '#0E2537',
     mapRoad: '#323748',
@@ -55,12 +54,13 @@ export const COLORS = {
     successText: '#446636',
     dangerText: '#A3364A',
     warningText: '#765A12',
-    glow: '#F6DFC8',
     shadow: applyOpacity(DARK_BASE, 0.14),
     mapWater: '#AFD3E3',
     mapRoad: '#FFFFFF',
   }),
 };
+
+export const QR_COLORS = { foreground: '#000000', background: '#FFFFFF' };
 
 export const FEATURE_GRADIENT = ['#1B1F3A', '#4F3970', '#8E4A6C'];
 

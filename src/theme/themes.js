@@ -30,9 +30,14 @@ export const DURATIONS_MS = { short: 160, medium: 260 };
 
 const RADII = { badge: 6, thumbnail: 10, card: 16, sheet: 22, full: 999 };
 
-/** A tone colors a status: `textColor` names a theme color; `fill` and `border` are tints of `hue`. */
-function createTone(textColor, hue) {
-  return { textColor, fill: applyOpacity(hue, 0.12), border: applyOpacity(hue, 0.3) };
+/** A tone colors a status. `textColor` and `hueColor` name theme colors; `fill` and `border` are tints of the hue. */
+function createTone(colors, textColor, hueColor = textColor) {
+  return {
+    textColor,
+    hueColor,
+    fill: applyOpacity(colors[hueColor], 0.12),
+    border: applyOpacity(colors[hueColor], 0.3),
+  };
 }
 
 function createTheme(themeName) {
@@ -41,11 +46,11 @@ function createTheme(themeName) {
     name: themeName,
     colors,
     tones: {
-      accent: createTone('accentText', colors.accent),
-      success: createTone('successText', colors.successText),
-      danger: createTone('dangerText', colors.dangerText),
-      warning: createTone('warningText', colors.warningText),
-      neutral: createTone('textSecondary', colors.textPrimary),
+      accent: createTone(colors, 'accentText', 'accent'),
+      success: createTone(colors, 'successText'),
+      danger: createTone(colors, 'dangerText'),
+      warning: createTone(colors, 'warningText'),
+      neutral: createTone(colors, 'textSecondary', 'textPrimary'),
     },
     floatingShadow: `0 4px 14px ${colors.shadow}`,
     typography: TYPOGRAPHY,

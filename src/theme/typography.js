@@ -15,6 +15,7 @@ export const TYPOGRAPHY = {
   captionStrong: { fontFamily: SEMIBOLD, fontSize: 13, lineHeight: 18 },
   footnote: { fontFamily: REGULAR, fontSize: 11, lineHeight: 15 },
   footnoteStrong: { fontFamily: SEMIBOLD, fontSize: 11, lineHeight: 15 },
+  code: { fontFamily: MONOSPACE, fontSize: 17, lineHeight: 22, letterSpacing: 1 },
   label: {
     fontFamily: MONOSPACE,
     fontSize: 11,

@@ -79,6 +79,21 @@ export const ERROR_MESSAGES = {
   received_qty_invalid: () => 'That is more than was ordered.',
   delivery_not_open: () => 'This job is no longer open.',
   handover_code_incorrect: () => 'That code is not right. Ask the buyer to read it again.',
+
+  // bookings
+  slot_taken: () => 'Slot just taken. Choose another time.',
+  time_not_offered: () => 'That time is no longer offered. Choose another.',
+  night_count_invalid: ({ minNights, maxNights }) => `A stay here is ${minNights} to ${maxNights} nights.`,
+  cancellation_too_late: ({ noticeHours }) =>
+    `A booking can be cancelled only up to ${noticeHours} h before it starts. Message the provider instead.`,
+
+  // events
+  time_in_past: () => 'That time has already passed. Choose a later one.',
+  event_not_on_sale: () => 'These tickets are not on sale.',
+  sold_out: ({ ticketTypeName, remainingCount }) =>
+    `${ticketTypeName} ${remainingCount > 0 ? `has only ${remainingCount} left` : 'is sold out'}. You were not charged.`,
+  quantity_below_sold: ({ ticketTypeName, sold }) =>
+    `${ticketTypeName} has sold ${sold}, so it must stay, with at least that quantity.`,
 };
 
 export function getErrorMessage(error) {

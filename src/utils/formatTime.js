@@ -1,17 +1,30 @@
 import { DAY_MS, formatDeviceTime, formatInTimeZone, HOUR_MS, MINUTE_MS, SECOND_MS } from '@rambla/domain';
 
 export const TIME_FORMAT = 'HH:mm';
-export const DATE_TIME_FORMAT = 'ddd D MMM, HH:mm';
+export const DATE_FORMAT = 'ddd D MMM';
+export const LONG_DATE_FORMAT = 'dddd D MMMM';
+export const DATE_TIME_FORMAT = `${DATE_FORMAT}, ${TIME_FORMAT}`;
 
-/** Formats `time` in a place's `timeZone`, and names that zone if its clock differs from the phone's. */
-export function formatPlaceTime(time, timeZone, template) {
-  const text = formatInTimeZone(time, timeZone, template);
+/** Returns "Lisbon time" if the clock of `timeZone` differs from the phone's at `time`, else null. */
+export function getForeignZoneName(time, timeZone) {
   if (formatInTimeZone(time, timeZone, 'Z') === formatDeviceTime(time, 'Z')) {
-    return text;
+    return null;
   }
   // The zones of the open sea have names such as "Etc/GMT+3", whose sign is inverted.
-  const zoneName = timeZone.startsWith('Etc/') ? 'local' : timeZone.split('/').at(-1).replaceAll('_', ' ');
-  return `${text} ${zoneName} time`;
+  return `${timeZone.startsWith('Etc/') ? 'local' : timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;
+}
+
+/** Formats `time` in a place's `timeZone`, and names that zone if it is not the phone's. */
+export function formatPlaceTime(time, timeZone, template) {
+  return [formatInTimeZone(time, timeZone, template), getForeignZoneName(time, timeZone)]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Returns "Fri 8 Jan, 21:00–01:00". The end has its own date if it is a day or more later. */
+export function formatPlacePeriod(start, end, timeZone) {
+  const endTemplate = end - start < DAY_MS ? `–${TIME_FORMAT}` : ` – ${DATE_TIME_FORMAT}`;
+  return formatInTimeZone(start, timeZone, DATE_TIME_FORMAT) + formatPlaceTime(end, timeZone, endTemplate);
 }
 
 /** Returns "2 h 45 min", rounded up to whole minutes. */

@@ -5,6 +5,7 @@ const LINK_PREFIX = 'rambla://';
 const ROUTES_BY_COLLECTION = new Map([
   ['places', { name: 'Place', idParam: 'placeId' }],
   ['groups', { name: 'Group', idParam: 'groupId' }],
+  ['events', { name: 'Event', idParam: 'eventId' }],
 ]);
 
 /** Returns the link that opens the record `recordId` of `collectionName`: rambla://places/abc. */

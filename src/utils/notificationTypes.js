@@ -6,6 +6,22 @@ function defineOrderType(icon, predicate) {
   });
 }
 
+function defineBookingType(formatText) {
+  return (values) => ({
+    icon: 'calendar-outline',
+    text: formatText(values),
+    route: ['Booking', { bookingId: values.bookingId }],
+  });
+}
+
+function defineEventType(formatText, routeName = 'Event') {
+  return ({ eventId, title }) => ({
+    icon: 'ticket-outline',
+    text: formatText(title),
+    route: [routeName, { eventId }],
+  });
+}
+
 /** For each notification type: its icon, its sentence, and the `[routeName, params]` that it opens. */
 export const NOTIFICATION_TYPES = {
   group_join_requested: ({ actorName, groupName, groupId }) => ({
@@ -44,6 +60,17 @@ export const NOTIFICATION_TYPES = {
     text: `Order ${orderNumber} no longer needs a courier.`,
     route: ['CourierJobs'],
   }),
+  booking_made: defineBookingType(({ actorName, title }) => `${actorName} booked ${title}.`),
+  booking_requested: defineBookingType(({ actorName, title }) => `${actorName} asks to book ${title}.`),
+  booking_confirmed: defineBookingType(({ title }) => `Your booking of ${title} is confirmed.`),
+  booking_declined: defineBookingType(({ title }) => `Your request for ${title} was not accepted.`),
+  booking_cancelled: defineBookingType(
+    ({ actorName, title }) => `${actorName} cancelled the booking of ${title}.`,
+  ),
+  event_rescheduled: defineEventType((title) => `${title} has a new time. Your tickets stay valid.`),
+  event_cancelled: defineEventType((title) => `${title} is cancelled. Your tickets are refunded.`),
+  ticket_refunded: defineEventType((title) => `One of your tickets for ${title} was refunded.`),
+  door_staff_added: defineEventType((title) => `You can now scan tickets for ${title}.`, 'Door'),
   application_decided: ({ role, placeId, isApproved }) => ({
     icon: 'briefcase-outline',
     text: `Your application as ${role} was ${isApproved ? 'approved' : 'not approved'}.`,

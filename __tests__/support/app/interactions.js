@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readSignInCode } from '../mail.js';
 
 /** Waits for an enabled control of `role` whose name matches `name`, and presses it. */
@@ -24,6 +25,10 @@ export async function tapMap(point) {
 
 export function waitForTextRemoval(text) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+export function waitForStoredText(text) {
+  return waitFor(async () => expect(await AsyncStorage.getItem('rambla.wallet')).toContain(text));
 }
 
 export async function signInWithCode(email) {

@@ -4,9 +4,9 @@ afterEach(() => {
   globalThis.fetch = sendRequest;
 });
 
-function interceptNextRequest(callableName, beforeFailure) {
+function interceptNextRequest(actionName, beforeFailure) {
   globalThis.fetch = async (url, options) => {
-    if (!String(url).endsWith(`/${callableName}`)) {
+    if (!options?.body?.includes(`"action":"${actionName}"`)) {
       return sendRequest(url, options);
     }
     globalThis.fetch = sendRequest;
@@ -15,12 +15,12 @@ function interceptNextRequest(callableName, beforeFailure) {
   };
 }
 
-/** Cuts the network before the next request to `callableName` reaches the server. */
-export function loseNextRequest(callableName) {
-  interceptNextRequest(callableName);
+/** Cuts the network before the next request for `actionName` reaches the server. */
+export function loseNextRequest(actionName) {
+  interceptNextRequest(actionName);
 }
 
-/** Lets the server process the next request to `callableName`, and cuts the network before its reply. */
-export function loseNextReply(callableName) {
-  interceptNextRequest(callableName, sendRequest);
+/** Lets the server process the next request for `actionName`, and cuts the network before its reply. */
+export function loseNextReply(actionName) {
+  interceptNextRequest(actionName, sendRequest);
 }

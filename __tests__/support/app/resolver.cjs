@@ -2,8 +2,8 @@ const resolveReactNativeModule = require('@react-native/jest-preset/jest/resolve
 
 module.exports = function resolveModule(request, options) {
   // The phone build of Firestore needs XMLHttpRequest; the Node build has the same API over gRPC.
-  // uuid is a dependency of firebase-admin, which the factories use.
-  if (request === '@firebase/firestore' || request === 'uuid') {
+  // uuid and nanoid are dependencies of the server code that the factories run.
+  if (['@firebase/firestore', 'uuid', 'nanoid'].includes(request)) {
     return resolveReactNativeModule(request, { ...options, conditions: ['node', 'require'] });
   }
   // The sheet's worklets are compiled from its source.

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { Pressable, View } from 'react-native';
+import { Pressable, TextInput, View } from 'react-native';
 import { createEmulatorBackend } from '../../../dev/platform/emulatorBackend.js';
+import { grantedPermission } from '../../../dev/platform/grantedPermission.js';
 import { serviceStandIns } from '../../../dev/platform/serviceStandIns.js';
 import { LOOPBACK_HOST } from '../../../dev/settings.js';
 import { externalApps } from '../../../src/platform/externalApps.js';
@@ -47,6 +48,12 @@ export function createTestPlatform() {
     geo: createGeo(backend, async () => []),
     location: createLocationFake(null),
     externalApps,
+    DateTimeInput: ({ label, value, onChange }) => (
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
+    ),
+    QrScanner: (scannerProps) => <View testID="qrScanner" {...scannerProps} />,
+    cameraPermission: grantedPermission,
+    reminders: { ...grantedPermission, replaceAll: jest.fn() },
     ...serviceStandIns,
   };
 }

@@ -16,7 +16,7 @@ export function UserPage({ user }) {
   const isOtherUser = user.id !== useOwnProfile().id;
 
   return (
-    <ScreenLayout hasGlow action={isOtherUser && <UserMenuButton user={user} />}>
+    <ScreenLayout glowTone="accent" action={isOtherUser && <UserMenuButton user={user} />}>
       <ScrollContent footer={isOtherUser && <MessageButton user={user} />}>
         <UserDetails user={user} />
       </ScrollContent>

@@ -10,25 +10,39 @@ import { Column, Row } from '../ui/Stack.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
-// A tool without a `role` is offered to everyone.
+// A tool without `roles` is offered to everyone.
 const TOOLS = [
   {
-    role: 'seller',
+    roles: ['seller'],
     icon: 'receipt-outline',
     title: 'Seller orders',
     caption: 'Today’s queue',
     routeName: 'SellerOrders',
   },
+  {
+    roles: ['provider'],
+    icon: 'calendar-outline',
+    title: 'Calendars',
+    caption: 'Agenda, requests',
+    routeName: 'OwnCalendars',
+  },
+  {
+    roles: ['organiser', 'door_staff'],
+    icon: 'ticket-outline',
+    title: 'Events',
+    caption: 'Tickets and door',
+    routeName: 'OwnEvents',
+  },
   { icon: 'bicycle-outline', title: 'Courier jobs', caption: 'Deliver and earn', routeName: 'CourierJobs' },
   {
-    role: 'admin',
+    roles: ['admin'],
     icon: 'file-tray-outline',
     title: 'Applications',
     caption: 'Couriers, operators',
     routeName: 'Applications',
   },
   {
-    role: 'admin',
+    roles: ['admin'],
     icon: 'flag-outline',
     title: 'Reports',
     caption: 'Review and remove',
@@ -40,7 +54,7 @@ export function WorkTools() {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { roles } = useOwnProfile();
-  const tools = TOOLS.filter(({ role }) => !role || roles.includes(role));
+  const tools = TOOLS.filter((tool) => !tool.roles || tool.roles.some((role) => roles.includes(role)));
   const waitingCounts = {
     SellerOrders: useSellerOrders('new', { isEnabled: roles.includes('seller') }).data?.length,
   };

@@ -13,8 +13,16 @@ import { Text } from '../ui/Text.js';
 const CONFIRMING_TITLE = 'Confirming your payment';
 
 /** The footer of a `checkout`: its state and its button. With a `summary` caption, the total stands beside the button. */
-export function CheckoutControls({ checkout, totalCents, currency, summary, isDisabled, ...buttonProps }) {
-  const isUnavailable = totalCents > 0 && !checkout.canCharge;
+export function CheckoutControls({
+  checkout,
+  totalCents,
+  currency,
+  summary,
+  isPaidInPerson,
+  isDisabled,
+  ...buttonProps
+}) {
+  const isUnavailable = totalCents > 0 && !isPaidInPerson && !checkout.canCharge;
 
   if (checkout.status === 'confirming') {
     return <ConfirmingNotice />;
@@ -40,7 +48,7 @@ export function CheckoutControls({ checkout, totalCents, currency, summary, isDi
 }
 
 /** `totalCents` is null while nothing is selected. */
-export function TotalSummary({ totalCents, currency, caption }) {
+function TotalSummary({ totalCents, currency, caption }) {
   return (
     <Column isFlexible>
       {totalCents !== null && <Text variant="title">{formatPrice(totalCents, currency)}</Text>}

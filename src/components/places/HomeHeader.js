@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SEARCH_PROMPT, SearchBox } from './SearchBox.js';
+import { SEARCH_PROMPT } from './SearchHeader.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
+import { Button } from '../ui/Button.js';
+import { SearchBox } from '../ui/SearchField.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
@@ -21,13 +23,23 @@ export function HomeHeader({ camera: { lat, lng } }) {
           </Text>
         </SearchBox>
       </Touchable>
+      <View style={styles.links}>
+        <Button
+          label="Events"
+          icon="calendar-outline"
+          variant="floating"
+          isSmall
+          onPress={() => navigation.navigate('RegionEvents', { lat, lng })}
+        />
+      </View>
     </View>
   );
 }
 
 const createStyles = ({ spacing }) => ({
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
   header: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.gutter,
     pointerEvents: 'box-none',

@@ -1,10 +1,9 @@
 import { useController } from 'react-hook-form';
-import { PlaceBanner } from './PlacePhoto.js';
+import { BANNER_ASPECT_RATIO } from './PlacePhoto.js';
 import { CATEGORY_DETAILS } from '../../utils/placeCategories.js';
-import { PhotoField } from '../photos/PhotoField.js';
+import { PosterField } from '../photos/PosterField.js';
 import { Chip, ChipGroup } from '../ui/Chip.js';
 import { Field } from '../ui/Field.js';
-import { Column } from '../ui/Stack.js';
 import { TextField } from '../ui/TextField.js';
 
 /** The fields that creating and editing a place share. */
@@ -36,14 +35,7 @@ export function PlaceFields({ control }) {
           ))}
         </ChipGroup>
       </Field>
-      <Field label="Cover photo" detail="Optional">
-        <Column paddingTop="xs">
-          <PhotoField
-            control={control}
-            renderPreview={(photoUrl) => photoUrl && <PlaceBanner place={{ photoUrl }} />}
-          />
-        </Column>
-      </Field>
+      <PosterField control={control} label="Cover photo" aspectRatio={BANNER_ASPECT_RATIO} />
     </>
   );
 }

@@ -10,11 +10,12 @@ const LABEL_COLORS = {
   accent: 'onAccent',
   neutral: 'background',
   outline: 'textPrimary',
+  floating: 'textPrimary',
   danger: 'dangerText',
   disabled: 'textTertiary',
 };
 
-/** `variant` is accent, neutral, outline or danger. A button that `needsConnection` is disabled offline. */
+/** `variant` is accent, neutral, outline, floating or danger. A button that `needsConnection` is disabled offline. */
 export function Button({
   label,
   accessibilityLabel = label,
@@ -53,7 +54,7 @@ export function Button({
   );
 }
 
-const createStyles = ({ colors, tones, radii, sizes, spacing }) => ({
+const createStyles = ({ colors, floatingShadow, tones, radii, sizes, spacing }) => ({
   button: {
     minHeight: sizes.button,
     paddingHorizontal: spacing.gutter,
@@ -69,6 +70,12 @@ const createStyles = ({ colors, tones, radii, sizes, spacing }) => ({
     borderWidth: sizes.hairline,
     borderColor: tones.danger.border,
     backgroundColor: tones.danger.fill,
+  },
+  floating: {
+    borderWidth: sizes.hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
   },
   disabled: { backgroundColor: colors.mutedFill },
   pressed: { opacity: 0.9, transform: [{ scale: 0.98 }] },

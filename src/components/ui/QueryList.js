@@ -16,7 +16,7 @@ const getRowType = (row) => row.rowType;
  * A list of `query.data` with its loading, error, offline and `empty` states, and with paging if the query
  * has `loadMore`. Each row needs an `id`; rows of different layouts also need a `rowType`.
  */
-export function QueryList({ query, skeleton, empty, ...listProps }) {
+export function QueryList({ query, skeleton, empty, footer, ...listProps }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
 
@@ -30,9 +30,14 @@ export function QueryList({ query, skeleton, empty, ...listProps }) {
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={
-        <View style={styles.footer}>
-          {query.isLoadingMore && <ActivityIndicator aria-label="Loading more" color={colors.textTertiary} />}
-        </View>
+        <>
+          {footer}
+          <View style={styles.footer}>
+            {query.isLoadingMore && (
+              <ActivityIndicator aria-label="Loading more" color={colors.textTertiary} />
+            )}
+          </View>
+        </>
       }
       {...listProps}
     />

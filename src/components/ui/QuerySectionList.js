@@ -3,8 +3,8 @@ import { SectionHeader } from './SectionHeader.js';
 import { TextButton } from './TextButton.js';
 
 function buildSectionRows(section) {
-  const { title, id = title, items, onShowMore } = section;
-  if (items.length === 0 && !onShowMore) {
+  const { title, id = title, items, onShowMore, isShownEmpty } = section;
+  if (items.length === 0 && !onShowMore && !isShownEmpty) {
     return [];
   }
   return [
@@ -32,7 +32,7 @@ function renderRow({ item: { rowType, section, item } }) {
 
 /**
  * A QueryList of `sections`, each `{ title, id?, detail?, items, renderItem, onShowMore? }`. It waits for all
- * `queries`, omits empty sections, and pages the last query when the end is reached.
+ * `queries`, omits empty sections unless they have `isShownEmpty`, and pages the last query when the end is reached.
  */
 export function QuerySectionList({ queries, sections, ...listProps }) {
   const pendingQueries = queries.filter(({ data }) => data === undefined);

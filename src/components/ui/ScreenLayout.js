@@ -2,18 +2,22 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Fade } from './Fade.js';
 import { ScreenHeader } from './ScreenHeader.js';
-import { useStyles } from '../../theme/ThemeProvider.js';
+import { useStyles, useTheme } from '../../theme/ThemeProvider.js';
 
 const GLOW_HEIGHT = 320;
+const GLOW_OPACITY = 0.22;
 
 /** The frame of a screen, below the top inset. `headerProps` go to ScreenHeader, unless `header` replaces it. */
-export function ScreenLayout({ header, hasGlow, children, ...headerProps }) {
+export function ScreenLayout({ header, glowTone, children, ...headerProps }) {
   const styles = useStyles(createStyles);
+  const { tones } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
 
   return (
     <View style={styles.screen}>
-      {hasGlow && <Fade edge="top" height={GLOW_HEIGHT} color="glow" />}
+      {glowTone && (
+        <Fade edge="top" height={GLOW_HEIGHT} color={tones[glowTone].hueColor} opacity={GLOW_OPACITY} />
+      )}
       <View style={[styles.content, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {header === undefined ? <ScreenHeader {...headerProps} /> : header}
         {children}

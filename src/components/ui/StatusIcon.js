@@ -7,8 +7,10 @@ const RADIUS = 64;
 const RING_GAP = 12;
 
 /** An icon in a double ring of a theme `tone`, for results and for empty and error states. */
-export function StatusIcon({ icon, tone = 'accent' }) {
-  const { textColor, fill, border } = useTheme().tones[tone];
+export function StatusIcon({ icon, tone = 'accent', isFilled }) {
+  const { colors, tones } = useTheme();
+  const { textColor, border } = tones[tone];
+  const fill = isFilled ? colors[textColor] : tones[tone].fill;
 
   return (
     <View aria-hidden style={styles.frame}>
@@ -16,7 +18,11 @@ export function StatusIcon({ icon, tone = 'accent' }) {
         <Circle cx={RADIUS} cy={RADIUS} r={RADIUS - 1} stroke={border} fill="none" />
         <Circle cx={RADIUS} cy={RADIUS} r={RADIUS - RING_GAP} stroke={border} fill={fill} />
       </Svg>
-      <Icon name={icon} size="iconLarge" color={textColor} />
+      <Icon
+        name={icon}
+        size={isFilled ? 'avatarMedium' : 'iconLarge'}
+        color={isFilled ? 'background' : textColor}
+      />
     </View>
   );
 }

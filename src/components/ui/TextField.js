@@ -23,7 +23,7 @@ export function TextField({ control, name, label, hint, lengthLimit, ...inputPro
       <TextInput
         ref={ref}
         label={label}
-        value={value}
+        value={String(value)}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

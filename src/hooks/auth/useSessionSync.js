@@ -45,7 +45,7 @@ function syncProfile(backend, userId) {
 
 /** Keeps the session store equal to Firebase Auth and the user's own documents. Mounted once. */
 export function useSessionSync() {
-  const { backend } = usePlatform();
+  const { backend, reminders } = usePlatform();
   const queryClient = useQueryClient();
   const userId = useUserId();
 
@@ -55,10 +55,11 @@ export function useSessionSync() {
         if (authUser.userId !== useSessionStore.getState().userId) {
           resetUserStores();
           queryClient.clear();
+          reminders.replaceAll([]);
           useSessionStore.setState(authUser);
         }
       }),
-    [backend, queryClient],
+    [backend, queryClient, reminders],
   );
   useEffect(() => (userId ? syncProfile(backend, userId) : undefined), [backend, userId]);
   useEffect(() => (userId ? syncAccount(backend, userId) : undefined), [backend, userId]);

@@ -1,16 +1,14 @@
 import { SECOND_MS } from '@rambla/domain';
 import { useQuery } from '@tanstack/react-query';
-import { requestConfirmation } from '../../store/overlayStore.js';
+import { requestPermissionWithReason } from '../../utils/requestPermissionWithReason.js';
 import { usePlatform } from '../usePlatform.js';
 
 const POSITION_STALE_TIME_MS = 30 * SECOND_MS;
 
-const PERMISSION_QUESTION = {
+const PERMISSION_REASON = {
   title: 'Use your location?',
   message:
     'Rambla uses it to show the places around you and to confirm that you are at one. It is never stored.',
-  confirmLabel: 'Continue',
-  cancelLabel: 'Not now',
 };
 
 /**
@@ -34,10 +32,7 @@ export function usePosition() {
   });
 
   async function requestPosition() {
-    const isUndetermined = (await location.getPermissionStatus()) === 'undetermined';
-    if (isUndetermined && (await requestConfirmation(PERMISSION_QUESTION))) {
-      await location.requestPermission();
-    }
+    await requestPermissionWithReason(location, PERMISSION_REASON);
     const result = await refetch();
     return result.data?.position ?? null;
   }

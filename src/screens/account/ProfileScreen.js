@@ -24,7 +24,7 @@ export function ProfileScreen({ navigation }) {
 
   return (
     <ScreenLayout
-      hasGlow
+      glowTone="accent"
       header={<TabHeader text="Your profile" accentWord="profile" action={settingsButton} />}
     >
       <QueryList

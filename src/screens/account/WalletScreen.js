@@ -1,10 +1,16 @@
+import { MyBookings } from '../../components/bookings/MyBookings.js';
+import { MyTickets } from '../../components/events/MyTickets.js';
 import { BuyerOrders } from '../../components/market/BuyerOrders.js';
 import { TabHeader } from '../../components/ui/ScreenHeader.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { SegmentedControl } from '../../components/ui/SegmentedControl.js';
 import { Column } from '../../components/ui/Stack.js';
 
-const SECTIONS = [{ value: 'orders', label: 'Orders', Content: BuyerOrders }];
+const SECTIONS = [
+  { value: 'tickets', label: 'My tickets', Content: MyTickets },
+  { value: 'orders', label: 'Orders', Content: BuyerOrders },
+  { value: 'bookings', label: 'My bookings', Content: MyBookings },
+];
 
 export function WalletScreen({ navigation, route }) {
   const section = SECTIONS.find(({ value }) => value === route.params?.section) ?? SECTIONS[0];

@@ -1,3 +1,5 @@
+import { CalendarsTab } from '../../components/bookings/CalendarsTab.js';
+import { EventsTab } from '../../components/events/EventsTab.js';
 import { GroupsTab } from '../../components/groups/GroupsTab.js';
 import { MarketTab } from '../../components/market/MarketTab.js';
 import { PeopleTab } from '../../components/places/PeopleTab.js';
@@ -12,6 +14,8 @@ const TABS = [
   { value: 'groups', label: 'Groups', Content: GroupsTab },
   { value: 'people', label: 'People', Content: PeopleTab },
   { value: 'market', label: 'Market', Content: MarketTab },
+  { value: 'events', label: 'Events', Content: EventsTab },
+  { value: 'calendars', label: 'Calendars', Content: CalendarsTab },
 ];
 
 export function PlaceScreen({ navigation, route }) {

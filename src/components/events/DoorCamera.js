@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useCameraPermission } from '../../hooks/events/useCameraPermission.js';
+import { usePlatform } from '../../hooks/usePlatform.js';
+import { useStyles } from '../../theme/ThemeProvider.js';
+import { EmptyView } from '../ui/EmptyView.js';
+import { IconButton } from '../ui/IconButton.js';
+
+/** The viewfinder. While a result shows (`isCompact`), it shrinks to a strip and keeps scanning. */
+export function DoorCamera({ isCompact, onCode, onTypeCode }) {
+  const styles = useStyles(createStyles);
+  const { QrScanner } = usePlatform();
+  const { permissionStatus, requestPermission } = useCameraPermission();
+  const isFocused = useIsFocused();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  if (permissionStatus === 'undetermined') {
+    return (
+      <EmptyView
+        icon="scan-outline"
+        title="Scan tickets"
+        message="Rambla uses the camera only to read QR codes."
+        action={{ label: 'Allow the camera', onPress: requestPermission }}
+      />
+    );
+  }
+  if (permissionStatus === 'denied') {
+    return (
+      <EmptyView
+        icon="videocam-off-outline"
+        tone="warning"
+        title="The camera is off"
+        message="Allow it in your phone’s settings, or type each ticket’s code."
+        action={{ label: 'Type a code', onPress: onTypeCode }}
+      />
+    );
+  }
+  return (
+    <View style={[styles.viewfinder, isCompact ? styles.compact : styles.expanded]}>
+      {permissionStatus === 'granted' && isFocused && <QrScanner isTorchOn={isTorchOn} onCode={onCode} />}
+      <View style={styles.torch}>
+        <IconButton
+          icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+          label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
+          variant="onMedia"
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, sizes, spacing }) => ({
+  viewfinder: {
+    marginTop: spacing.md,
+    marginHorizontal: spacing.gutter,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+    backgroundColor: colors.scrim,
+  },
+  compact: { height: sizes.avatarLarge },
+  expanded: { flex: 1 },
+  torch: { position: 'absolute', right: spacing.md, bottom: spacing.gutter },
+});

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { groupBy, partition } from 'es-toolkit/array';
+import { EventPoster, EventRow, POSTER_ASPECT_RATIO } from './EventPoster.js';
+import { useStoredTickets } from '../../hooks/events/useTickets.js';
+import { useNowAtDeadlines } from '../../hooks/useNow.js';
+import { formatCount, joinDetails } from '../../utils/formatText.js';
+import { DATE_TIME_FORMAT, formatPlaceTime } from '../../utils/formatTime.js';
+import { Button } from '../ui/Button.js';
+import { Caption } from '../ui/Caption.js';
+import { Card } from '../ui/Card.js';
+import { EmptyView } from '../ui/EmptyView.js';
+import { QuerySectionList } from '../ui/QuerySectionList.js';
+import { CardSkeleton } from '../ui/Skeleton.js';
+import { Column, Row } from '../ui/Stack.js';
+import { Text } from '../ui/Text.js';
+
+/** Returns each event of `tickets` once, with the number of its tickets that are not refunded. */
+function listTicketEvents(tickets) {
+  return Object.entries(groupBy(tickets, ({ eventId }) => eventId)).map(([id, eventTickets]) => ({
+    ...eventTickets[0].event,
+    id,
+    ticketCount: eventTickets.filter(({ status }) => status !== 'refunded').length,
+  }));
+}
+
+function describeEvent({ startsAt, timeZone, ticketCount }) {
+  return joinDetails(
+    formatPlaceTime(startsAt, timeZone, DATE_TIME_FORMAT),
+    ticketCount > 0 ? formatCount(ticketCount, 'ticket') : 'Refunded',
+  );
+}
+
+export function MyTickets({ emptyAction }) {
+  const navigation = useNavigation();
+  const tickets = useStoredTickets();
+  const events = listTicketEvents(tickets ?? []);
+  const now = useNowAtDeadlines(events.map(({ endsAt }) => endsAt));
+  const [upcomingEvents, closedEvents] = partition(
+    events,
+    ({ endsAt, ticketCount }) => endsAt > now && ticketCount > 0,
+  );
+  const openTickets = ({ id }) => navigation.navigate('Tickets', { eventId: id });
+
+  const renderRow = (event) => (
+    <EventRow event={event} caption={describeEvent(event)} onPress={() => openTickets(event)} />
+  );
+  const renderFeatured = (event) => (
+    <Column paddingTop="sm" hasGutter>
+      <Card>
+        <EventPoster event={event} />
+        <Row gap="md">
+          <Column gap="xxs" isFlexible>
+            <Text variant="subtitle">{event.title}</Text>
+            <Caption content={describeEvent(event)} />
+          </Column>
+          <Button label="Show QR" icon="qr-code-outline" isSmall onPress={() => openTickets(event)} />
+        </Row>
+      </Card>
+    </Column>
+  );
+
+  return (
+    <QuerySectionList
+      queries={[{ data: tickets }]}
+      sections={[
+        { title: 'Next up', items: upcomingEvents.slice(0, 1), renderItem: renderFeatured },
+        { title: 'Later', items: upcomingEvents.slice(1), renderItem: renderRow },
+        { title: 'Ended or refunded', items: closedEvents, renderItem: renderRow },
+      ]}
+      skeleton={<CardSkeleton aspectRatio={POSTER_ASPECT_RATIO} />}
+      empty={
+        <EmptyView
+          icon="ticket-outline"
+          title="No tickets yet"
+          message="Your tickets land here, and work without a connection."
+          action={emptyAction}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { formatInTimeZone } from '@rambla/domain';
+import { View } from 'react-native';
+import { TicketBadge } from './TicketBadge.js';
+import { FEATURE_GRADIENT, QR_COLORS } from '../../theme/colors.js';
+import { FixedTheme, useStyles } from '../../theme/ThemeProvider.js';
+import { joinDetails, splitAddress } from '../../utils/formatText.js';
+import { DATE_FORMAT, formatPlaceTime, TIME_FORMAT } from '../../utils/formatTime.js';
+import { Divider } from '../ui/Divider.js';
+import { LinearGradient } from 'expo-linear-gradient';
+import { QrCode } from '../ui/QrCode.js';
+import { Column, Row } from '../ui/Stack.js';
+import { Text } from '../ui/Text.js';
+
+const QR_SIZE = 236;
+
+export function TicketCard({ ticket }) {
+  const styles = useStyles(createStyles);
+  const { title, placeName, address, startsAt, timeZone } = ticket.event;
+
+  return (
+    <View style={styles.card}>
+      <LinearGradient colors={FEATURE_GRADIENT}>
+        <Column gap="xs" style={styles.header}>
+          <Text role="heading" variant="heading" color="onMedia">
+            {title}
+          </Text>
+          <Text variant="caption" color="onMedia">
+            {joinDetails(placeName, splitAddress(address).title)}
+          </Text>
+        </Column>
+      </LinearGradient>
+      <FixedTheme themeName="light">
+        <Column gap="md" style={styles.body}>
+          <Row gap="md" align="flex-start" justify="space-between" isWrapping>
+            <TicketFact label="Date" value={formatInTimeZone(startsAt, timeZone, DATE_FORMAT)} />
+            <TicketFact label="Starts" value={formatPlaceTime(startsAt, timeZone, TIME_FORMAT)} />
+            <TicketFact label="Ticket" value={ticket.ticketTypeName} />
+          </Row>
+          <Divider />
+          <Column gap="sm" align="center">
+            <View style={ticket.status !== 'valid' && styles.invalidCode}>
+              <QrCode value={ticket.code} size={QR_SIZE} label="Ticket QR code" />
+            </View>
+            <Text variant="code" selectable>
+              {ticket.code.match(/.{4}/g).join(' ')}
+            </Text>
+            <TicketBadge ticket={ticket} />
+          </Column>
+        </Column>
+      </FixedTheme>
+    </View>
+  );
+}
+
+function TicketFact({ label, value }) {
+  return (
+    <Column gap="xxs">
+      <Text variant="label" color="textTertiary">
+        {label}
+      </Text>
+      <Text variant="subtitle">{value}</Text>
+    </Column>
+  );
+}
+
+const createStyles = ({ colors, radii, sizes, spacing }) => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+    borderWidth: sizes.hairline,
+    borderColor: colors.divider,
+  },
+  header: { padding: spacing.gutter, paddingTop: sizes.header },
+  body: { padding: spacing.gutter, backgroundColor: QR_COLORS.background },
+  invalidCode: { opacity: 0.25 },
+});

@@ -1,0 +1,93 @@
+import { formatLocalDate, getLocalDate, listOpenHours, MINUTE_MS } from '@rambla/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { UserRow } from '../../components/account/UserRow.js';
+import { BlockControls } from '../../components/bookings/BlockControls.js';
+import { RequestAnswerButtons } from '../../components/bookings/RequestAnswerButtons.js';
+import { WeekStrip } from '../../components/bookings/WeekStrip.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+import { QueryScreen } from '../../components/ui/QueryScreen.js';
+import { QuerySectionList } from '../../components/ui/QuerySectionList.js';
+import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
+import { ListSkeleton } from '../../components/ui/Skeleton.js';
+import { useBookingRequests, useDayBookings } from '../../hooks/bookings/useBookings.js';
+import { useCalendar } from '../../hooks/bookings/useCalendars.js';
+import { useNow } from '../../hooks/useNow.js';
+import { describeBookingTime } from '../../utils/describeBooking.js';
+import { formatCount } from '../../utils/formatText.js';
+
+export function AgendaScreen({ route }) {
+  const calendarQuery = useCalendar(route.params.calendarId);
+
+  return (
+    <QueryScreen title="Agenda" query={calendarQuery} skeleton={<ListSkeleton />}>
+      {(calendar) => <AgendaPage calendar={calendar} />}
+    </QueryScreen>
+  );
+}
+
+function AgendaPage({ calendar }) {
+  const { id: calendarId, placeId, currency, kind, blockedDates } = calendar;
+  const navigation = useNavigation();
+  const today = getLocalDate(useNow(MINUTE_MS), calendar.timeZone);
+  const [date, setDate] = useState(today);
+  const requestsQuery = useBookingRequests(calendarId);
+  const bookingsQuery = useDayBookings(calendarId, date);
+  const isOpen = (localDate) =>
+    !blockedDates.includes(localDate) && (kind === 'daily' || listOpenHours(calendar, localDate).length > 0);
+
+  const renderBooking = (booking) => (
+    <>
+      <UserRow
+        userId={booking.customerId}
+        caption={describeBookingTime(booking)}
+        hasDivider={booking.status !== 'requested'}
+        onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+      />
+      {booking.status === 'requested' && (
+        <RequestAnswerButtons key={booking.id} bookingId={booking.id} hasGutter />
+      )}
+    </>
+  );
+  const sections = [
+    {
+      title: 'Requests',
+      detail: `${requestsQuery.data?.length} waiting`,
+      items: requestsQuery.data,
+      renderItem: renderBooking,
+      onShowMore: requestsQuery.hasMore && requestsQuery.loadMore,
+    },
+    {
+      id: 'day',
+      title: formatLocalDate(date, 'dddd D'),
+      detail: formatCount(bookingsQuery.data?.length ?? 0, 'booking'),
+      items: bookingsQuery.data,
+      renderItem: renderBooking,
+      isShownEmpty: true,
+    },
+  ];
+
+  return (
+    <ScreenLayout
+      title="Agenda"
+      subtitle={calendar.title}
+      action={
+        <IconButton
+          icon="create-outline"
+          label="Edit calendar"
+          onPress={() => navigation.navigate('CalendarForm', { placeId, currency, calendar })}
+        />
+      }
+    >
+      <QuerySectionList
+        queries={[requestsQuery, bookingsQuery]}
+        sections={sections}
+        ListHeaderComponent={
+          <WeekStrip today={today} selectedDate={date} canShowPast isOpen={isOpen} onSelect={setDate} />
+        }
+        footer={date >= today && <BlockControls calendar={calendar} date={date} />}
+        skeleton={<ListSkeleton rowCount={2} />}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,107 @@
+import { formatMoney } from '@rambla/domain';
+import { useNavigation } from '@react-navigation/native';
+import { AdmissionsCard } from '../../components/events/AdmissionsCard.js';
+import { DoorStaffList } from '../../components/events/DoorStaffList.js';
+import { EventStatusBadge } from '../../components/events/EventDetails.js';
+import { EventRow } from '../../components/events/EventPoster.js';
+import { EventQueryScreen } from '../../components/events/EventQueryScreen.js';
+import { Button } from '../../components/ui/Button.js';
+import { FigureCard } from '../../components/ui/FigureCard.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
+import { ScrollContent } from '../../components/ui/ScrollContent.js';
+import { Column } from '../../components/ui/Stack.js';
+import { SummaryRow } from '../../components/ui/SummaryRow.js';
+import { useCancelEvent, usePublishEvent } from '../../hooks/events/useEvents.js';
+import { useAdmissions } from '../../hooks/events/useTickets.js';
+
+const CANCEL_QUESTION = {
+  title: 'Cancel this event?',
+  message: 'Every ticket is refunded and its holder is told. This cannot be undone.',
+  confirmLabel: 'Cancel and refund all',
+  cancelLabel: 'Keep event',
+};
+
+export function ManageEventScreen({ route }) {
+  return (
+    <EventQueryScreen eventId={route.params.eventId} title="Manage event">
+      {(event) => <ManageEventPage event={event} />}
+    </EventQueryScreen>
+  );
+}
+
+function ManageEventPage({ event }) {
+  const { id: eventId, placeId, currency, timeZone, published, isCancelled } = event;
+  const navigation = useNavigation();
+  const admissions = useAdmissions(eventId);
+  const publishEvent = usePublishEvent();
+  const cancelEvent = useCancelEvent();
+
+  const footer = published ? (
+    <Button
+      label="Open the door scan"
+      icon="scan-outline"
+      onPress={() => navigation.navigate('Door', { eventId })}
+    />
+  ) : (
+    <Button
+      label="Publish"
+      isBusy={publishEvent.isPending}
+      needsConnection
+      onPress={() => publishEvent.mutate({ eventId })}
+    />
+  );
+
+  return (
+    <ScreenLayout title="Manage event">
+      <ScrollContent footer={!isCancelled && footer}>
+        <EventRow
+          event={event}
+          trailing={<EventStatusBadge event={event} />}
+          hasDivider={false}
+          onPress={() => navigation.navigate('Event', { eventId }, { pop: true })}
+        />
+        <Column gap="md" hasGutter>
+          <FigureCard
+            label="Ticket sales"
+            value={admissions ? formatMoney(admissions.salesCents, currency) : currency}
+          >
+            {event.ticketTypes.map((type) => (
+              <SummaryRow key={type.id} label={type.name} value={`${type.sold} of ${type.quantity} sold`} />
+            ))}
+          </FigureCard>
+          <AdmissionsCard admissions={admissions} />
+        </Column>
+        <ListRow
+          icon="people-outline"
+          title="Attendees"
+          caption="Search and refund"
+          onPress={() => navigation.navigate('Attendees', { eventId })}
+        />
+        {!isCancelled && (
+          <>
+            <ListRow
+              icon="create-outline"
+              title="Edit event"
+              onPress={() => navigation.navigate('EventForm', { event, currency, timeZone })}
+            />
+            <ListRow
+              icon="pricetag-outline"
+              title="Add a product"
+              caption="Sold on the event’s page"
+              onPress={() => navigation.navigate('ProductForm', { placeId, eventId, currency })}
+            />
+            {published && <DoorStaffList event={event} />}
+            <ListRow
+              icon="close-circle-outline"
+              title="Cancel event"
+              isDestructive
+              hasDivider={false}
+              onPress={() => cancelEvent.confirmAndMutate(CANCEL_QUESTION, { eventId })}
+            />
+          </>
+        )}
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}
