@@ -221,6 +221,66 @@ service cloud.firestore {
       allow list: if isMember() && isUser(resource.data.holderId);
     }
 
+    // displays
+
+    // A display's uid is its id. It has no profile, so it is never a member.
+    function isDisplay(displayId) {
+      return request.auth != null && request.auth.token.displayId == displayId;
+    }
+
+    function getDisplay(displayId) {
+      return get(/databases/$(database)/documents/displays/$(displayId)).data;
+    }
+
+    function isDisplayAt(placeId) {
+      return isDisplay(request.auth.uid) && getDisplay(request.auth.uid).placeId == placeId;
+    }
+
+    function isOperatorOf(placeId) {
+      return isMember() && request.auth.uid in get(/databases/$(database)/documents/places/$(placeId)).data.operatorIds;
+    }
+
+    match /displays/{displayId} {
+      allow get: if isDisplay(displayId);
+      allow list: if isOperatorOf(resource.data.placeId);
+    }
+
+    match /displayHeartbeats/{displayId} {
+      allow get: if isOperatorOf(getDisplay(displayId).placeId);
+    }
+
+    match /ads/{adId} {
+      allow list: if isDisplay(resource.data.displayId) && isDisplayAt(resource.data.placeId);
+      allow list: if isOperatorOf(resource.data.placeId);
+    }
+
+    match /displayGuests/{checkInId} {
+      allow list: if isDisplayAt(resource.data.placeId);
+    }
+
+    match /orderProgress/{orderId} {
+      allow list: if isDisplayAt(resource.data.placeId);
+    }
+
+    // sweepstakes
+
+    match /chests/{chestId} {
+      allow read: if isMember();
+      allow list: if isDisplayAt(resource.data.placeId);
+    }
+
+    match /sweepstakes/{sweepstakeId} {
+      allow read: if isMember();
+    }
+
+    match /{giveawayCollection}/{giveawayId}/entries/{userId} {
+      allow get: if isMember() && isUser(userId);
+    }
+
+    match /prizes/{prizeId} {
+      allow list: if isMember() && isUser(resource.data.winnerId);
+    }
+
     // moderation
 
     match /reports/{reportId} {

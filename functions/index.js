@@ -28,6 +28,7 @@ export const {
   runMinuteJobs,
   servePhoto,
   social,
+  venues,
 } = createFunctions({
   secrets: [smtpUrl, hmacSecret],
   createDependencies: () => ({

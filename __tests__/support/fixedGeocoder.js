@@ -10,5 +10,9 @@ const DEFAULT_LOCATION = {
 /** Creates a `loadGeocoder` that gives one location for every point, without loading the world's data. */
 export function createFixedGeocoderLoader(locationOverrides) {
   const { regionName, ...location } = { ...DEFAULT_LOCATION, ...locationOverrides };
-  return async () => ({ reverseGeocode: () => location, getRegionName: () => regionName });
+  return async () => ({
+    reverseGeocode: () => location,
+    getRegionName: () => regionName,
+    searchLocations: () => [],
+  });
 }

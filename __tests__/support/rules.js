@@ -22,7 +22,7 @@ afterAll(() => testEnvironment.cleanup());
 /** Returns a client Firestore that is signed in as `user`, or signed out if that is null. */
 export function getClientDb(user) {
   const context = user
-    ? testEnvironment.authenticatedContext(user.id)
+    ? testEnvironment.authenticatedContext(user.id, user.claims)
     : testEnvironment.unauthenticatedContext();
   return context.firestore();
 }

@@ -27,7 +27,7 @@ export function createLocalServer(projectId, dependencyOverrides) {
 
     /** Runs an action as `user`, or signed out if that is null. `contextOverrides` can set `now`. */
     runAction(user, actionName, input, contextOverrides) {
-      const requestAuth = user && { uid: user.id, token: { email_verified: true } };
+      const requestAuth = user && { uid: user.id, token: user.claims ?? { email_verified: true } };
       return executeAction(buildContext(contextOverrides), ACTIONS[actionName], {
         auth: requestAuth,
         ipAddress: LOOPBACK_HOST,

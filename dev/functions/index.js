@@ -15,6 +15,7 @@ export const {
   runMinuteJobs,
   servePhoto,
   social,
+  venues,
 } = createFunctions({
   secrets: [],
   createDependencies: createDevDependencies,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { backdateMinutes } from './support.js';
 
 const GROUP_AGE_MINUTES = 20 * 24 * 60;
@@ -67,6 +68,7 @@ export async function seedGroups(server, { users, places }) {
       server.runAction(user, actionName, input, backdateMinutes(GROUP_AGE_MINUTES));
     const privacy = isPrivate ? 'private' : 'public';
     const { groupId } = await runPastAction(host, 'createGroup', {
+      groupId: randomUUID(),
       placeId: places[place].id,
       parentId: groupIds[parent] ?? null,
       name,

@@ -2,6 +2,7 @@ import { seedUsers } from './account.js';
 import { seedBookings } from './bookings.js';
 import { seedChats } from './chat.js';
 import { seedCheckIns } from './checkIns.js';
+import { seedVenues } from './displays.js';
 import { seedEvents } from './events.js';
 import { seedGroups } from './groups.js';
 import { seedMarket } from './market.js';
@@ -25,6 +26,7 @@ export async function seedDatabase(server) {
   await seedMarket(server, { users, places });
   await seedBookings(server, { users, places });
   await seedEvents(server, { users, places });
+  await seedVenues(server, { users, places });
   // The seed's own receipts would bury the sign-in codes in the terminal.
   await deleteDocuments(server.db.collection('mailOutbox'));
   await recomputeHeatScores(server.buildContext());

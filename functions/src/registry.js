@@ -1,4 +1,5 @@
 import { accountActions } from './account/actions.js';
+import { finishAccountDeletions } from './account/deleteAccount.js';
 import { authActions } from './auth/actions.js';
 import { bookingActions } from './bookings/actions.js';
 import { closeDueBookings } from './bookings/bookingChanges.js';
@@ -6,6 +7,7 @@ import { chatActions } from './chat/actions.js';
 import { checkInActions } from './checkIns/actions.js';
 import { deleteExpiredPresences } from './checkIns/deleteExpiredPresences.js';
 import { deliveryActions } from './deliveries/actions.js';
+import { displayActions } from './displays/actions.js';
 import { eventActions } from './events/actions.js';
 import { syncEventTickets } from './events/syncEventTickets.js';
 import { groupActions } from './groups/actions.js';
@@ -19,6 +21,9 @@ import { retryRefunds } from './payments/refunds.js';
 import { photoActions } from './photos/actions.js';
 import { deleteExpiredUploads } from './photos/deleteExpiredUploads.js';
 import { placeActions } from './places/actions.js';
+import { giveawayActions } from './sweepstakes/actions.js';
+import { drawDueChests } from './sweepstakes/chests.js';
+import { drawDueSweepstakes } from './sweepstakes/sweepstakes.js';
 import { timelineActions } from './timeline/actions.js';
 
 /**
@@ -33,6 +38,7 @@ export const CALLABLES = {
   market: { actions: { ...marketActions, ...deliveryActions } },
   bookings: { actions: bookingActions },
   events: { actions: eventActions },
+  venues: { actions: { ...displayActions, ...giveawayActions } },
   photos: { actions: photoActions, options: { memory: '1GiB', concurrency: 4 } },
   places: { actions: placeActions, options: { memory: '1GiB' } },
 };
@@ -46,6 +52,9 @@ export const SCHEDULES = {
       reconcilePayments,
       retryRefunds,
       sendOutboxMail,
+      drawDueChests,
+      drawDueSweepstakes,
+      finishAccountDeletions,
       closeDueBookings,
       syncEventTickets,
       deleteExpiredPresences,

@@ -35,6 +35,7 @@ export async function createGroup(host, { place, ...inputOverrides } = {}) {
   const { id: placeId } = place ?? (await createPlace({ creator: host }));
   const input = {
     placeId,
+    groupId: randomUUID(),
     parentId: null,
     name: 'Chess table',
     description: '',

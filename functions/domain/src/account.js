@@ -7,6 +7,16 @@ export const MAX_INTEREST_COUNT = 10;
 export const ADULT_AGE_YEARS = 18;
 const MIN_BIRTH_YEAR = 1900;
 
+/** The profile that a deleted account leaves. Anonymised messages have its `id` as their sender. */
+export const DELETED_USER = {
+  id: 'deleted',
+  displayName: 'Deleted user',
+  photoUrl: null,
+  interests: [],
+  roles: [],
+  status: 'deleted',
+};
+
 /** Interest labels by the id that is stored in `User.interests`. */
 export const INTEREST_LABELS = {
   coffee: 'Coffee',

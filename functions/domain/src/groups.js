@@ -13,7 +13,9 @@ export const groupIdSchema = z.object({ groupId: idSchema });
 
 export const groupMemberSchema = groupIdSchema.extend({ memberId: idSchema });
 
+/** The phone chooses `groupId`, so that a repeated request makes one group. A UUID cannot be a direct conversation's id. */
 export const createGroupSchema = groupDetailsSchema.extend({
+  groupId: z.uuid(),
   placeId: idSchema,
   parentId: idSchema.nullable(),
   privacy: z.enum(['public', 'private']),

@@ -20,6 +20,7 @@ export const NOTIFICATION_CATEGORIES = {
   event_rescheduled: 'commerce',
   event_cancelled: 'commerce',
   ticket_refunded: 'commerce',
+  prize_won: 'prizes',
   door_staff_added: 'account',
   application_decided: 'account',
   post_needs_review: 'account',

@@ -3,11 +3,14 @@ import {
   createProfileSchema,
   DAY_MS,
   decideApplicationSchema,
+  emptySchema,
   HOUR_MS,
   updateProfileSchema,
 } from '@rambla/domain';
 import { applyForRole, decideApplication } from './applications.js';
 import { createProfile } from './createProfile.js';
+import { deleteAccount } from './deleteAccount.js';
+import { listDeletionBlockers } from './deletionBlockers.js';
 import { updateProfile } from './updateProfile.js';
 
 export const accountActions = {
@@ -18,6 +21,8 @@ export const accountActions = {
     rateLimit: { maxCount: 30, windowMs: HOUR_MS },
     handler: updateProfile,
   },
+  listDeletionBlockers: { callers: ['member'], schema: emptySchema, handler: listDeletionBlockers },
+  deleteAccount: { callers: ['member'], schema: emptySchema, handler: deleteAccount },
   applyForRole: {
     callers: ['member'],
     schema: applyForRoleSchema,

@@ -1,6 +1,7 @@
-import { getUserRef } from './references.js';
+import { getAccountRef, getUserRef } from './references.js';
 import { renameVisitor } from '../checkIns/visitors.js';
-import { getRequiredDocument } from '../core/documents.js';
+import { getDocuments } from '../core/documents.js';
+import { writeDisplayGuest } from '../displays/guests.js';
 import { renameTicketHolder } from '../events/syncEventTickets.js';
 import { syncPlayer } from '../matching/players.js';
 import { replacePhotos } from '../photos/attachments.js';
@@ -9,14 +10,17 @@ export async function updateProfile(context, { displayName, photoUrl, interests 
   const { db, userId } = context;
   const userRef = getUserRef(db, userId);
 
-  const previousName = await db.runTransaction(async (transaction) => {
-    const user = await getRequiredDocument(transaction, userRef);
+  const { previousName, gameEnabled } = await db.runTransaction(async (transaction) => {
+    const [user, account] = await getDocuments(transaction, [userRef, getAccountRef(db, userId)]);
     await replacePhotos(context, transaction, { previousUrls: [user.photoUrl], nextUrls: [photoUrl] });
     transaction.update(userRef, { displayName, photoUrl, interests });
-    return user.displayName;
+    writeDisplayGuest(context, transaction, { user: { displayName, photoUrl }, account });
+    return { previousName: user.displayName, gameEnabled: account.gameEnabled };
   });
 
-  await syncPlayer(context);
+  if (gameEnabled) {
+    await syncPlayer(context);
+  }
   if (displayName !== previousName) {
     const user = { id: userId, displayName };
     await Promise.all([renameVisitor(db, user), renameTicketHolder(db, user)]);

@@ -4,6 +4,7 @@ import { getVisitsQuery } from './references.js';
 import { buildVisitor, getVisitorRef } from './visitors.js';
 import { getAccountRef } from '../account/references.js';
 import { getRequiredDocument, listDocuments } from '../core/documents.js';
+import { writeDisplayGuest } from '../displays/guests.js';
 import { syncPlayer } from '../matching/players.js';
 import { getPlaceRef } from '../places/references.js';
 
@@ -35,6 +36,9 @@ export async function createCheckIn({ db, userId, user, now }, { placeId, isPriv
     if (!isPrivate) {
       createPresence(db, transaction, { userId, lastCheckIn });
       transaction.set(getVisitorRef(db, placeId, userId), buildVisitor(user));
+    }
+    if (account.showOnDisplay) {
+      writeDisplayGuest({ db, now }, transaction, { user, account: { ...account, lastCheckIn } });
     }
     return account;
   });

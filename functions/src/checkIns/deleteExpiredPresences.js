@@ -1,5 +1,7 @@
 import { deleteDocuments } from '../core/documents.js';
 
-export function deleteExpiredPresences({ db, now }) {
-  return deleteDocuments(db.collection('presences').where('expiresAt', '<=', now));
+export async function deleteExpiredPresences({ db, now }) {
+  for (const collectionName of ['presences', 'displayGuests']) {
+    await deleteDocuments(db.collection(collectionName).where('expiresAt', '<=', now));
+  }
 }

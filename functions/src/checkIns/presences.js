@@ -1,4 +1,5 @@
 import { getGridCellId, NEARBY_RADIUS_METERS } from '@rambla/domain';
+import { getDisplayGuestRef } from '../displays/guests.js';
 
 // A presence is the public record of a visible check-in, and has that check-in's random id.
 // A private check-in has none, so no query can reveal it.
@@ -25,5 +26,6 @@ export function createPresence(db, transaction, { userId, lastCheckIn }) {
 export function deletePresence(db, transaction, lastCheckIn) {
   if (lastCheckIn) {
     transaction.delete(getPresenceRef(db, lastCheckIn.checkInId));
+    transaction.delete(getDisplayGuestRef(db, lastCheckIn.checkInId));
   }
 }

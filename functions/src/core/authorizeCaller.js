@@ -7,6 +7,7 @@ import { getUserRef } from '../account/references.js';
  * that identify the caller.
  *
  * - `public`: anyone; adds nothing.
+ * - `display`: a venue display, paired or not; adds `displayId`.
  * - `authenticated`: a user with a verified e-mail address, with or without a profile; adds `userId`.
  * - `member`: a user with an active profile, and with `role` if that is given; adds `userId` and `user`.
  */
@@ -16,6 +17,13 @@ export async function authorizeCaller(db, requestAuth, { callers, role }) {
   }
   if (!requestAuth) {
     throw new DomainError('unauthenticated');
+  }
+  const { displayId } = requestAuth.token;
+  if (displayId && callers.includes('display')) {
+    return { displayId };
+  }
+  if (displayId || callers.every((caller) => caller === 'display')) {
+    throw new DomainError('forbidden');
   }
   if (!requestAuth.token.email_verified) {
     throw new DomainError('email_not_verified');

@@ -82,6 +82,10 @@ export function writeInBatches(query, addWrites) {
   });
 }
 
+export function updateDocuments(query, changes) {
+  return writeInBatches(query, (batch, snapshot) => batch.update(snapshot.ref, changes));
+}
+
 export function deleteDocuments(query) {
   return writeInBatches(query, (batch, snapshot) => batch.delete(snapshot.ref));
 }

@@ -1,18 +1,22 @@
 import { DomainError, MAX_GROUP_DEPTH } from '@rambla/domain';
 import { assignHost, loadMembership, writeMembership } from './memberships.js';
+import { getGroupRef } from './references.js';
 import { buildConversation } from '../chat/buildConversation.js';
 import { getConversationRef } from '../chat/references.js';
-import { getRequiredDocument } from '../core/documents.js';
+import { getDocument, getRequiredDocument } from '../core/documents.js';
 import { getPlaceRef } from '../places/references.js';
 
 const ROOT = { depth: 0, treePath: '' };
 
-export async function createGroup(context, { placeId, parentId, name, description, privacy }) {
+export async function createGroup(context, { groupId, placeId, parentId, name, description, privacy }) {
   const { db, userId, now } = context;
   await getRequiredDocument(db, getPlaceRef(db, placeId));
-  const groupRef = db.collection('groups').doc();
+  const groupRef = getGroupRef(db, groupId);
 
   await db.runTransaction(async (transaction) => {
+    if (await getDocument(transaction, groupRef)) {
+      return;
+    }
     const parent = parentId ? await loadParent(context, transaction, { placeId, parentId }) : ROOT;
     // Ordering by this path lists each group after its parent, and siblings by age.
     const treePath = `${parent.treePath}/${now.getTime()}-${groupRef.id}`;
@@ -34,7 +38,7 @@ export async function createGroup(context, { placeId, parentId, name, descriptio
     writeMembership(context, transaction, { group, userId, state: 'member' });
     assignHost(context, transaction, { group, hostId: userId });
   });
-  return { groupId: groupRef.id };
+  return { groupId };
 }
 
 async function loadParent({ db, userId }, transaction, { placeId, parentId }) {

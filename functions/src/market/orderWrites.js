@@ -2,14 +2,17 @@ import { deriveOrderStatus, getOutstandingQty, OPEN_ORDER_STATUSES } from '@ramb
 import { sumBy } from 'es-toolkit/math';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getDeliveryRef, getDestinationRef, getOrderRef, getProductRef } from './references.js';
+import { writeOrderProgress } from '../displays/orderProgress.js';
 import { addNotification } from '../notifications/addNotification.js';
 import { recordRefund } from '../payments/refunds.js';
 
 /** Applies `changes` to `order`, with the fields that derive from them. */
-export function writeOrder({ db }, transaction, order, changes) {
+export function writeOrder(context, transaction, order, changes) {
+  const { db } = context;
   const { items, status } = { ...order, ...changes };
   const sellerCents = sumBy(items, ({ qty, refundedQty, unitCents }) => (qty - refundedQty) * unitCents);
   transaction.update(getOrderRef(db, order.id), { ...changes, sellerCents });
+  writeOrderProgress(context, transaction, { ...order, ...changes });
 
   // The buyer's address is kept only while someone needs it.
   if (order.delivery === 'courier' && !OPEN_ORDER_STATUSES.includes(status)) {

@@ -1,7 +1,7 @@
 import { canEditPlace, DomainError } from '@rambla/domain';
 import { buildNameFields, listSameNamePlaces } from './placeNames.js';
 import { getPlaceRef } from './references.js';
-import { getRequiredDocument } from '../core/documents.js';
+import { getRequiredDocument, updateDocuments } from '../core/documents.js';
 import { updateSummaryPlace } from '../heat/regionSummaries.js';
 import { replacePhotos } from '../photos/attachments.js';
 
@@ -22,5 +22,8 @@ export async function updatePlace(context, { placeId, name, category, photoUrl }
     transaction.update(placeRef, { ...buildNameFields(name), category, photoUrl });
     return { ...place, name, category, photoUrl };
   });
-  await updateSummaryPlace(db, updatedPlace);
+  await Promise.all([
+    updateSummaryPlace(db, updatedPlace),
+    updateDocuments(db.collection('displays').where('placeId', '==', placeId), { placeName: name }),
+  ]);
 }

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { buildProfileInput } from './factories/account.js';
+import { buildCalendarInput, getMorningInDays } from './factories/bookings.js';
+import { buildOrderInput, buildProductInput } from './factories/market.js';
+import { buildPlaceInput } from './factories/places.js';
+import { buildPaymentFields } from './payments.js';
+
+/** Returns `getInput(actionName)`: well-formed input that names the records of createUsersOfEveryFeature. */
+export function buildActionInputs({
+  owner,
+  customer,
+  place,
+  group,
+  post,
+  product,
+  order,
+  calendar,
+  event,
+  ticket,
+  display,
+  ad,
+  sweepstake,
+  ...scenario
+}) {
+  const calendarId = calendar.id;
+  // Each action's schema keeps the fields that it knows.
+  const commonInput = {
+    ...buildProfileInput(),
+    ...buildPlaceInput(),
+    ...buildPaymentFields(65_000),
+    email: owner.email,
+    code: '000000',
+    query: 'Montevideo',
+    placeId: place.id,
+    isPrivate: false,
+    position: null,
+    postId: post.id,
+    text: 'Hello',
+    photoUrls: [],
+    isLiked: true,
+    groupId: group.id,
+    parentId: group.id,
+    description: '',
+    privacy: 'public',
+    memberId: customer.id,
+    otherUserId: owner.id,
+    conversationId: scenario.conversationId,
+    messageId: scenario.messageId,
+    isAccepted: true,
+    isBlocked: true,
+    isSuspended: true,
+    targetType: 'message',
+    targetId: scenario.messageId,
+    reason: 'other',
+    reportId: `post_${post.id}`,
+    decision: 'remove',
+    applicationId: `${owner.id}_${place.id}`,
+    isApproved: true,
+    gameEnabled: true,
+    hasConfirmedAge: true,
+    cursor: null,
+    action: 'like',
+    productId: product.id,
+    active: false,
+    orderId: order.id,
+    handoverCode: '0000',
+    calendarId,
+    bookingId: scenario.bookingId,
+    date: '2099-01-01',
+    start: getMorningInDays(4),
+    eventId: event.eventId,
+    staffIds: [],
+    ticketId: ticket.id,
+    afterTicketId: null,
+    displayId: display.id,
+    pairCode: '000000',
+    adId: ad.adId,
+    showOnDisplay: true,
+    chestId: scenario.chestId,
+    sweepstakeId: sweepstake.sweepstakeId,
+    claimCode: '000000',
+  };
+  const specificInputs = {
+    uploadPhoto: { base64: 'AAAA' },
+    applyForRole: { role: 'operator', message: 'Hello' },
+    createGroup: { groupId: randomUUID() },
+    saveProduct: buildProductInput(place, { productId: product.id }),
+    createOrder: buildOrderInput([{ product, qty: 1 }]),
+    setReceivedQty: { lines: [{ productId: product.id, receivedQty: 1 }] },
+    saveCalendar: buildCalendarInput({ calendarId }),
+    createBooking: { mode: 'payment', selection: { start: getMorningInDays(4) } },
+    saveEvent: event,
+    buyTickets: { lines: [{ ticketTypeId: 'general', qty: 1 }] },
+    scanTicket: { scanId: randomUUID(), target: { code: ticket.code } },
+    saveAd: ad,
+    createChest: { prize: 'Cake', opensAt: null, durationMinutes: 5, isInPersonOnly: false },
+    saveSweepstake: sweepstake,
+  };
+  return (actionName) => ({ ...commonInput, ...specificInputs[actionName] });
+}

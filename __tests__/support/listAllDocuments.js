@@ -1,0 +1,12 @@
+import { db } from './server.js';
+
+/** Returns a snapshot of every document below `parent`, at any depth. */
+export async function listAllDocuments(parent = db) {
+  const snapshots = [];
+  for (const collectionRef of await parent.listCollections()) {
+    for (const snapshot of await db.getAll(...(await collectionRef.listDocuments()))) {
+      snapshots.push(snapshot, ...(await listAllDocuments(snapshot.ref)));
+    }
+  }
+  return snapshots.filter(({ exists }) => exists);
+}

@@ -1,0 +1,52 @@
+import { ACTIVE_BOOKING_STATUSES, OPEN_ORDER_STATUSES } from '@rambla/domain';
+import { uniqBy } from 'es-toolkit/array';
+import { listDocuments } from '../core/documents.js';
+import { getTicketTypesRef } from '../events/references.js';
+
+const BLOCKER_LIMIT = 20;
+
+async function listEventsWithSales({ db, userId, now }) {
+  const futureEvents = await listDocuments(
+    db
+      .collection('events')
+      .where('organiserId', '==', userId)
+      .where('endsAt', '>', now)
+      .orderBy('endsAt', 'desc'),
+  );
+  const activeEvents = futureEvents.filter(({ isCancelled }) => !isCancelled);
+  const soldTypes = await Promise.all(
+    activeEvents.map(({ id }) => listDocuments(getTicketTypesRef(db, id).where('sold', '>', 0).limit(1))),
+  );
+  return activeEvents.filter((_event, index) => soldTypes[index].length > 0);
+}
+
+/** Returns the `{ kind, id, name }` of each record that the caller must settle before deleting their account. */
+export async function listDeletionBlockers(context) {
+  const { db, userId } = context;
+  const listOwn = (collectionName, userField, statuses) =>
+    listDocuments(
+      db
+        .collection(collectionName)
+        .where(userField, '==', userId)
+        .where('status', 'in', statuses)
+        .limit(BLOCKER_LIMIT),
+    );
+
+  const [soldOrders, boughtOrders, deliveries, bookings, events] = await Promise.all([
+    listOwn('orders', 'sellerId', ['pending_payment', ...OPEN_ORDER_STATUSES]),
+    listOwn('orders', 'buyerId', ['pending_payment', ...OPEN_ORDER_STATUSES]),
+    listOwn('deliveries', 'courierId', ['accepted', 'picked_up']),
+    listOwn('bookings', 'providerId', ['pending_payment', ...ACTIVE_BOOKING_STATUSES]),
+    listEventsWithSales(context),
+  ]);
+  return [
+    ...uniqBy([...soldOrders, ...boughtOrders], ({ id }) => id).map(({ id, number }) => ({
+      kind: 'order',
+      id,
+      name: `Order ${number}`,
+    })),
+    ...deliveries.map(({ id, orderNumber }) => ({ kind: 'delivery', id, name: `Order ${orderNumber}` })),
+    ...bookings.map(({ id, title }) => ({ kind: 'booking', id, name: title })),
+    ...events.map(({ id, title }) => ({ kind: 'event', id, name: title })),
+  ];
+}

@@ -1,0 +1,85 @@
+import { addMilliseconds, DomainError, getChestPhase, MINUTE_MS } from '@rambla/domain';
+import { addEntry, drawDueGiveaways, drawGiveaway, getEntriesRef, getGiveawayRef } from './giveaways.js';
+import { getAccountRef, getUserRef } from '../account/references.js';
+import { getRequiredCheckIn } from '../checkIns/getRequiredCheckIn.js';
+import { countDocuments, getDocument, getDocuments, getRequiredDocument } from '../core/documents.js';
+import { getDisplayRef, getOperatedDisplay } from '../displays/operators.js';
+
+const CHEST = {
+  name: 'chest',
+  collectionName: 'chests',
+  drawnStatus: 'awarded',
+  getDrawTime: ({ closesAt }) => closesAt,
+  getInterimStatus: getChestPhase,
+
+  /** The chest is public, so it names only a winner who has opted in to displays. The prize holds the `winnerId`. */
+  async buildResult({ db }, winnerId) {
+    if (!winnerId) {
+      return { hasWinner: false, winner: null };
+    }
+    const [{ displayName, photoUrl }, account] = await getDocuments(db, [
+      getUserRef(db, winnerId),
+      getAccountRef(db, winnerId),
+    ]);
+    const isShown = account?.showOnDisplay && !account.lastCheckIn?.isPrivate;
+    return { hasWinner: true, winner: isShown ? { displayName, photoUrl } : null };
+  },
+};
+
+export async function createChest(context, { chestId, displayId, prize, isInPersonOnly, ...timing }) {
+  const { db, userId, now } = context;
+  const { placeId, placeName } = await getOperatedDisplay(context, displayId);
+  const opensAt = new Date(timing.opensAt ?? now);
+  const closesAt = addMilliseconds(opensAt, timing.durationMinutes * MINUTE_MS);
+  if (closesAt <= now) {
+    throw new DomainError('time_in_past');
+  }
+  const chestRef = getGiveawayRef(db, CHEST, chestId);
+  const chest = {
+    displayId,
+    placeId,
+    sponsor: placeName,
+    creatorId: userId,
+    prize,
+    isInPersonOnly,
+    opensAt,
+    closesAt,
+    dueAt: opensAt,
+  };
+
+  await db.runTransaction(async (transaction) => {
+    if (!(await getDocument(transaction, chestRef))) {
+      transaction.create(chestRef, { ...chest, status: getChestPhase(chest, now) });
+    }
+  });
+}
+
+export async function tapChest(context, { chestId }) {
+  const { db, now } = context;
+  const chest = await getRequiredDocument(db, getGiveawayRef(db, CHEST, chestId));
+  const checkIn = await getRequiredCheckIn(context, chest.placeId);
+  if (chest.isInPersonOnly && checkIn.virtual) {
+    throw new DomainError('in_person_only');
+  }
+  await addEntry(context, CHEST, {
+    giveawayId: chestId,
+    isOpen: (giveaway) => getChestPhase(giveaway, now) === 'open',
+  });
+}
+
+/** Displays and participants poll this. It returns the number of taps, and draws the chest once it has closed. */
+export async function refreshChest(context, { chestId }) {
+  const { db, displayId, now, lock } = context;
+  const chest = await getRequiredDocument(db, getGiveawayRef(db, CHEST, chestId));
+  if (displayId && (await getDocument(db, getDisplayRef(db, displayId)))?.placeId !== chest.placeId) {
+    throw new DomainError('forbidden');
+  }
+  if (getChestPhase(chest, now) === 'drawing') {
+    await lock.acquire(`chest:${chestId}`, () => drawGiveaway(context, CHEST, chestId));
+  }
+  return { tapCount: await countDocuments(getEntriesRef(db, CHEST, chestId)) };
+}
+
+export function drawDueChests(context) {
+  return drawDueGiveaways(context, CHEST);
+}
