@@ -25,6 +25,9 @@ export default {
   icon: './assets/brand/icon.png',
   ios: {
     bundleIdentifier: applicationId,
+    // An iPad can be a venue display, and locks its orientation only in full screen.
+    supportsTablet: true,
+    requireFullScreen: true,
     usesAppleSignIn: process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true',
   },
   android: {

@@ -13,6 +13,8 @@ Rambla is ready at ${PREVIEW_URL}. Open it with the browser's phone view turned 
   New user      Enter any e-mail address. Its code is printed here.
   Seeded user   Enter ana@example.com, or tap "Continue with Google" for a list of test accounts.
   Second user   Open a private window.
+  TV display    In a wide private window, choose "Use this device as a venue display". Then, as
+                Inés Cabral, enter its code under Profile > Venue displays > Café Lua.
 
 Ctrl-C stops everything. The data is not kept.
 `;

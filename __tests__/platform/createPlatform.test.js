@@ -14,6 +14,9 @@ beforeEach(() => {
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-production',
     EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
     EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
+    EXPO_PUBLIC_TERMS_URL: 'https://rambla.example/terms',
+    EXPO_PUBLIC_PRIVACY_URL: 'https://rambla.example/privacy',
+    EXPO_PUBLIC_CONTACT_EMAIL: 'hello@rambla.example',
   });
 });
 

@@ -33,7 +33,9 @@ export function createDevPlatform() {
       ...grantedPermission,
       replaceAll: async (reminders) => console.debug('Reminders', reminders),
     },
+    enterDisplayMode: () => undefined,
     externalApps: {
+      openUrl: (url) => showToast(`A phone would open ${url}`, 'neutral'),
       shareText: (text) => showToast(`A phone would share: ${text}`, 'neutral'),
       callNumber: (phoneNumber) => showToast(`A phone would call ${phoneNumber}.`, 'neutral'),
       openMaps: ({ lat, lng }) => showToast(`A phone would open its maps app at ${lat}, ${lng}.`, 'neutral'),

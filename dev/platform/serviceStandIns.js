@@ -47,4 +47,13 @@ const paymentSheet = {
 };
 
 /** Stand-ins for hosted services, on a phone and in a browser alike. */
-export const serviceStandIns = { socialSignIn, paymentSheet, crashReporter: { reportError: console.error } };
+export const serviceStandIns = {
+  legal: {
+    termsUrl: 'https://rambla.example/terms',
+    privacyUrl: 'https://rambla.example/privacy',
+    contactEmail: 'hello@rambla.example',
+  },
+  socialSignIn,
+  paymentSheet,
+  crashReporter: { reportError: console.error },
+};

@@ -32,7 +32,7 @@ export function RootNavigator() {
     <NavigationContainer key={sessionStatus} theme={createNavigationTheme(theme)}>
       <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
       <OverlayHost>
-        <OfflineBannerLayout>
+        <OfflineBannerLayout isEnabled={sessionStatus !== 'display'}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {Object.entries(ROUTES_BY_SESSION_STATUS[sessionStatus]).map(([routeName, screenProps]) => (
               <Stack.Screen key={routeName} name={routeName} {...screenProps} />

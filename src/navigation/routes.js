@@ -1,5 +1,7 @@
 import { TabNavigator } from './TabNavigator.js';
 import { ApplyScreen } from '../screens/account/ApplyScreen.js';
+import { CreditsScreen } from '../screens/account/CreditsScreen.js';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen.js';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen.js';
 import { ProfileSetupScreen } from '../screens/account/ProfileSetupScreen.js';
 import { SettingsScreen } from '../screens/account/SettingsScreen.js';
@@ -19,6 +21,12 @@ import { ChatScreen } from '../screens/chat/ChatScreen.js';
 import { CourierJobsScreen } from '../screens/deliveries/CourierJobsScreen.js';
 import { DeliveryHistoryScreen } from '../screens/deliveries/DeliveryHistoryScreen.js';
 import { HandoverScreen } from '../screens/deliveries/HandoverScreen.js';
+import { AdFormScreen } from '../screens/displays/AdFormScreen.js';
+import { DisplayScreen } from '../screens/displays/DisplayScreen.js';
+import { ManageDisplayScreen } from '../screens/displays/ManageDisplayScreen.js';
+import { OperatedPlacesScreen } from '../screens/displays/OperatedPlacesScreen.js';
+import { OperatorConsoleScreen } from '../screens/displays/OperatorConsoleScreen.js';
+import { PairDisplayScreen } from '../screens/displays/PairDisplayScreen.js';
 import { AttendeesScreen } from '../screens/events/AttendeesScreen.js';
 import { DoorScreen } from '../screens/events/DoorScreen.js';
 import { EventFormScreen } from '../screens/events/EventFormScreen.js';
@@ -46,6 +54,13 @@ import { CreatePlaceScreen } from '../screens/places/CreatePlaceScreen.js';
 import { EditPlaceScreen } from '../screens/places/EditPlaceScreen.js';
 import { PlaceScreen } from '../screens/places/PlaceScreen.js';
 import { SearchScreen } from '../screens/places/SearchScreen.js';
+import { ChestScreen } from '../screens/sweepstakes/ChestScreen.js';
+import { CreateChestScreen } from '../screens/sweepstakes/CreateChestScreen.js';
+import { GlobalSweepstakesScreen } from '../screens/sweepstakes/GlobalSweepstakesScreen.js';
+import { RedeemPrizeScreen } from '../screens/sweepstakes/RedeemPrizeScreen.js';
+import { SweepstakeFormScreen } from '../screens/sweepstakes/SweepstakeFormScreen.js';
+import { SweepstakeScreen } from '../screens/sweepstakes/SweepstakeScreen.js';
+import { SweepstakesScreen } from '../screens/sweepstakes/SweepstakesScreen.js';
 import { CreatePostScreen } from '../screens/timeline/CreatePostScreen.js';
 
 // Not a native modal: on iOS that would cover the sheets, toasts and offline banner.
@@ -103,6 +118,23 @@ const MEMBER_ROUTES = {
   EventForm: { component: EventFormScreen, options: MODAL_OPTIONS },
   Attendees: { component: AttendeesScreen },
   Door: { component: DoorScreen, options: MODAL_OPTIONS },
+
+  OperatedPlaces: { component: OperatedPlacesScreen },
+  OperatorConsole: { component: OperatorConsoleScreen },
+  PairDisplay: { component: PairDisplayScreen, options: MODAL_OPTIONS },
+  ManageDisplay: { component: ManageDisplayScreen },
+  AdForm: { component: AdFormScreen, options: MODAL_OPTIONS },
+
+  Chest: { component: ChestScreen, options: MODAL_OPTIONS },
+  CreateChest: { component: CreateChestScreen, options: MODAL_OPTIONS },
+  Sweepstakes: { component: SweepstakesScreen },
+  GlobalSweepstakes: { component: GlobalSweepstakesScreen },
+  Sweepstake: { component: SweepstakeScreen },
+  SweepstakeForm: { component: SweepstakeFormScreen, options: MODAL_OPTIONS },
+  RedeemPrize: { component: RedeemPrizeScreen, options: MODAL_OPTIONS },
+
+  DeleteAccount: { component: DeleteAccountScreen },
+  Credits: { component: CreditsScreen },
 };
 
 /** The stack's routes for each session status. The first of each is its initial route. */
@@ -111,5 +143,11 @@ export const ROUTES_BY_SESSION_STATUS = {
   loading: { SessionLoading: { component: SessionLoadingScreen } },
   profileMissing: { ProfileSetup: { component: ProfileSetupScreen }, Terms: MEMBER_ROUTES.Terms },
   inactive: { AccountInactive: { component: AccountInactiveScreen } },
+  display: {
+    Display: {
+      component: DisplayScreen,
+      options: { navigationBarHidden: true, autoHideHomeIndicator: true },
+    },
+  },
   member: MEMBER_ROUTES,
 };

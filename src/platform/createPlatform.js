@@ -13,6 +13,7 @@ export function createPlatform(settings) {
   return {
     backend,
     crashReporter,
+    legal: settings.legal,
     socialSignIn: createSocialSignIn(settings),
     // No provider is chosen. See docs/payments.md for the adapter that goes here.
     paymentSheet: null,

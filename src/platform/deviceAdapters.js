@@ -1,4 +1,5 @@
 import { DateTimeInput } from './DateTimeInput.js';
+import { enterDisplayMode } from './displayMode.js';
 import { externalApps } from './externalApps.js';
 import { createGeo } from './geo.js';
 import { imagePicker } from './imagePicker.js';
@@ -21,5 +22,6 @@ export function createDeviceAdapters(backend) {
     QrScanner,
     cameraPermission,
     reminders,
+    enterDisplayMode,
   };
 }

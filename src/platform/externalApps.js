@@ -4,6 +4,7 @@ import { Platform, Share } from 'react-native';
 /** Hands things to the phone's other apps. */
 export const externalApps = {
   shareText: (message) => Share.share({ message }),
+  openUrl: openURL,
   callNumber: (phoneNumber) => openURL(`tel:${phoneNumber}`),
   openMaps: ({ lat, lng }) =>
     openURL(

@@ -19,10 +19,17 @@ function throwDomainError({ code }) {
 
 const verifySignInCode = defineAction('auth', 'verifySignInCode');
 
+const registerDisplay = defineAction('venues', 'registerDisplay');
+
 export const requestSignInCode = defineAction('auth', 'requestSignInCode');
 
 export async function signInWithCode(backend, { email, code }) {
   const { customToken } = await verifySignInCode(backend, { email, code });
+  await signInWithCustomToken(backend.auth, customToken).catch(throwDomainError);
+}
+
+export async function signInAsDisplay(backend) {
+  const { customToken } = await registerDisplay(backend);
   await signInWithCustomToken(backend.auth, customToken).catch(throwDomainError);
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@rambla/domain';
 import { collection, doc, limit, query, where } from 'firebase/firestore';
 import { defineAction } from './actions.js';
-import { getDocument, listDocuments } from './documents.js';
+import { getDocument, listDocuments, watchDocument } from './documents.js';
 
 const PICKER_PLACE_LIMIT = 100;
 const MAP_PLACE_LIMIT = 15;
@@ -20,6 +20,10 @@ export const updatePlace = defineAction('places', 'updatePlace');
 
 export function getPlace({ db }, { placeId }) {
   return getDocument(doc(db, 'places', placeId));
+}
+
+export function watchPlace({ db }, { placeId }, observer) {
+  return watchDocument(doc(db, 'places', placeId), observer);
 }
 
 function listPlaces(db, ...constraints) {

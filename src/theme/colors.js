@@ -62,6 +62,8 @@ export const COLORS = {
 
 export const QR_COLORS = { foreground: '#000000', background: '#FFFFFF' };
 
+export const CELEBRATION_GRADIENT = ['#0B0C11', '#1F1B3A', '#3A2B58'];
+
 export const FEATURE_GRADIENT = ['#1B1F3A', '#4F3970', '#8E4A6C'];
 
 export const PLACEHOLDER_GRADIENTS = [

@@ -23,4 +23,16 @@ export const TYPOGRAPHY = {
     letterSpacing: 0.88,
     textTransform: 'uppercase',
   },
+
+  // The venue display's canvas is 540 points high, so these are twice as many pixels at 1080p.
+  displayFigure: { fontFamily: BOLD, fontSize: 104, lineHeight: 108, letterSpacing: -3 },
+  displayHeading: { fontFamily: BOLD, fontSize: 60, lineHeight: 66, letterSpacing: -1.2 },
+  displayBody: { fontFamily: REGULAR, fontSize: 23, lineHeight: 32 },
+  displayLabel: {
+    fontFamily: MONOSPACE,
+    fontSize: 17,
+    lineHeight: 22,
+    letterSpacing: 1.36,
+    textTransform: 'uppercase',
+  },
 };

@@ -1,6 +1,6 @@
-import { formatMoney, SECOND_MS } from '@rambla/domain';
+import { formatDeviceTime, formatMoney, SECOND_MS } from '@rambla/domain';
 import { formatCount, formatDistance } from './formatText.js';
-import { formatDuration } from './formatTime.js';
+import { DATE_TIME_FORMAT, formatDuration } from './formatTime.js';
 
 /** The sentence for each DomainError code, as a function of the error's values. */
 export const ERROR_MESSAGES = {
@@ -32,6 +32,7 @@ export const ERROR_MESSAGES = {
   // account
   below_minimum_age: ({ minAgeYears }) =>
     `You must be at least ${minAgeYears} to use Rambla. Check your birth year.`,
+  deletion_blocked: () => 'Something still needs to be settled first.',
   profile_exists: () => 'You already have a profile.',
 
   // photos
@@ -94,6 +95,17 @@ export const ERROR_MESSAGES = {
     `${ticketTypeName} ${remainingCount > 0 ? `has only ${remainingCount} left` : 'is sold out'}. You were not charged.`,
   quantity_below_sold: ({ ticketTypeName, sold }) =>
     `${ticketTypeName} has sold ${sold}, so it must stay, with at least that quantity.`,
+
+  // displays and sweepstakes
+  pair_code_invalid: () => 'That code is wrong, used or expired. Enter the one on the display now.',
+  giveaway_not_open: () => 'This is not open at the moment.',
+  already_entered: () => 'You are already in.',
+  own_giveaway: () => 'You cannot take part in your own giveaway.',
+  in_person_only: () => 'This chest is only for people who are checked in here in person.',
+  terms_fixed: () => 'Someone has entered, so the terms can no longer change.',
+  claim_code_unknown: () => 'No prize here has that code.',
+  claim_code_used: ({ prize, redeemedAt }) =>
+    `${prize} was already redeemed on ${formatDeviceTime(redeemedAt, DATE_TIME_FORMAT)}.`,
 };
 
 export function getErrorMessage(error) {

@@ -5,6 +5,10 @@ export const DATE_FORMAT = 'ddd D MMM';
 export const LONG_DATE_FORMAT = 'dddd D MMMM';
 export const DATE_TIME_FORMAT = `${DATE_FORMAT}, ${TIME_FORMAT}`;
 
+export function getDeviceTimeZone() {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 /** Returns "Lisbon time" if the clock of `timeZone` differs from the phone's at `time`, else null. */
 export function getForeignZoneName(time, timeZone) {
   if (formatInTimeZone(time, timeZone, 'Z') === formatDeviceTime(time, 'Z')) {
@@ -37,7 +41,7 @@ export function formatDuration(durationMs) {
 
 /** Returns "0:24". */
 export function formatCountdown(durationMs) {
-  const totalSeconds = Math.ceil(durationMs / SECOND_MS);
+  const totalSeconds = Math.max(0, Math.ceil(durationMs / SECOND_MS));
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 

@@ -22,7 +22,7 @@ function defineEventType(formatText, routeName = 'Event') {
   });
 }
 
-/** For each notification type: its icon, its sentence, and the `[routeName, params]` that it opens. */
+/** For each notification type: its icon, its sentence, and the arguments of the navigation that it starts. */
 export const NOTIFICATION_TYPES = {
   group_join_requested: ({ actorName, groupName, groupId }) => ({
     icon: 'person-add-outline',
@@ -71,6 +71,11 @@ export const NOTIFICATION_TYPES = {
   event_cancelled: defineEventType((title) => `${title} is cancelled. Your tickets are refunded.`),
   ticket_refunded: defineEventType((title) => `One of your tickets for ${title} was refunded.`),
   door_staff_added: defineEventType((title) => `You can now scan tickets for ${title}.`, 'Door'),
+  prize_won: ({ prize }) => ({
+    icon: 'gift-outline',
+    text: `You won: ${prize}.`,
+    route: ['Tabs', { screen: 'Wallet', params: { section: 'prizes' } }, { pop: true }],
+  }),
   application_decided: ({ role, placeId, isApproved }) => ({
     icon: 'briefcase-outline',
     text: `Your application as ${role} was ${isApproved ? 'approved' : 'not approved'}.`,

@@ -1,5 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { readSignInCode } from '../mail.js';
 
 /** Waits for an enabled control of `role` whose name matches `name`, and presses it. */

@@ -48,6 +48,7 @@ export function createTestPlatform() {
     geo: createGeo(backend, async () => []),
     location: createLocationFake(null),
     externalApps,
+    enterDisplayMode: jest.fn(),
     DateTimeInput: ({ label, value, onChange }) => (
       <TextInput aria-label={label} value={value} onChangeText={onChange} />
     ),

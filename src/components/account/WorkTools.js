@@ -35,6 +35,20 @@ const TOOLS = [
   },
   { icon: 'bicycle-outline', title: 'Courier jobs', caption: 'Deliver and earn', routeName: 'CourierJobs' },
   {
+    roles: ['operator'],
+    icon: 'tv-outline',
+    title: 'Venue displays',
+    caption: 'Ads and prizes',
+    routeName: 'OperatedPlaces',
+  },
+  {
+    roles: ['admin'],
+    icon: 'gift-outline',
+    title: 'Sweepstakes',
+    caption: 'Global draws',
+    routeName: 'GlobalSweepstakes',
+  },
+  {
     roles: ['admin'],
     icon: 'file-tray-outline',
     title: 'Applications',

@@ -52,7 +52,13 @@ export function ScanResult({ scan: { result, ticket, error }, timeZone }) {
 
   return (
     <ScrollContent>
-      <Column gap="md" align="center" paddingTop="gutter" hasGutter style={{ flexGrow: 1, justifyContent: 'center' }}>
+      <Column
+        gap="md"
+        align="center"
+        paddingTop="gutter"
+        hasGutter
+        style={{ flexGrow: 1, justifyContent: 'center' }}
+      >
         <StatusIcon icon={icon} tone={tone} isFilled={result !== 'checking'} />
         <Text role="heading" variant="headingLarge" align="center">
           {heading}

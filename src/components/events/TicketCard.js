@@ -1,4 +1,5 @@
 import { formatInTimeZone } from '@rambla/domain';
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { TicketBadge } from './TicketBadge.js';
 import { FEATURE_GRADIENT, QR_COLORS } from '../../theme/colors.js';
@@ -6,7 +7,6 @@ import { FixedTheme, useStyles } from '../../theme/ThemeProvider.js';
 import { joinDetails, splitAddress } from '../../utils/formatText.js';
 import { DATE_FORMAT, formatPlaceTime, TIME_FORMAT } from '../../utils/formatTime.js';
 import { Divider } from '../ui/Divider.js';
-import { LinearGradient } from 'expo-linear-gradient';
 import { QrCode } from '../ui/QrCode.js';
 import { Column, Row } from '../ui/Stack.js';
 import { Text } from '../ui/Text.js';

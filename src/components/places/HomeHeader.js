@@ -31,6 +31,13 @@ export function HomeHeader({ camera: { lat, lng } }) {
           isSmall
           onPress={() => navigation.navigate('RegionEvents', { lat, lng })}
         />
+        <Button
+          label="Sweepstakes"
+          icon="gift-outline"
+          variant="floating"
+          isSmall
+          onPress={() => navigation.navigate('Sweepstakes', { point: { lat, lng } })}
+        />
       </View>
     </View>
   );

@@ -9,6 +9,7 @@ import { usePresences } from '../../hooks/places/usePeople.js';
 import { useCollapsingHeader } from '../../hooks/useCollapsingHeader.js';
 import { SIZES } from '../../theme/themes.js';
 import { CheckInSheet } from '../checkIns/CheckInSheet.js';
+import { GiveawayBanners } from '../sweepstakes/GiveawayBanners.js';
 import { TabStrip } from '../ui/TabStrip.js';
 
 const TAB_STRIP_HEIGHT = SIZES.touchTarget + SIZES.hairline;
@@ -46,6 +47,7 @@ export function PlacePage({ place, tabs, selectedTab, onSelectTab }) {
         >
           <PlaceCover place={place} />
           <PlaceStatusRow {...sharedProps} />
+          <GiveawayBanners placeId={place.id} />
         </View>
         <TabStrip tabs={tabs} value={selectedTab.value} onChange={selectTab} />
       </Animated.View>

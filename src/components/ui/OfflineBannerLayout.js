@@ -10,10 +10,10 @@ import { useStyles } from '../../theme/ThemeProvider.js';
 const BANNER_TEXT = 'You are offline';
 
 /** Shows the offline banner above `children`. The banner then takes the top inset in their place. */
-export function OfflineBannerLayout({ children }) {
+export function OfflineBannerLayout({ isEnabled, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isOffline = useIsOffline();
+  const isOffline = useIsOffline() && isEnabled;
 
   useAnnouncement(isOffline && BANNER_TEXT);
 

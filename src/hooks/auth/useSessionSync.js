@@ -1,8 +1,9 @@
-import { SECOND_MS } from '@rambla/domain';
+import { DISPLAY_ID_PREFIX, SECOND_MS } from '@rambla/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { watchAccount, watchUser } from '../../services/account.service.js';
 import { watchAuthUser } from '../../services/auth.service.js';
+import { watchDisplay } from '../../services/displays.service.js';
 import { setConnectionFault } from '../../store/connectionStore.js';
 import { useSessionStore } from '../../store/sessionStore.js';
 import { resetUserStores } from '../../store/stores.js';
@@ -13,41 +14,46 @@ import { useUserId } from './useSession.js';
 // A listener is also stale for a moment while it reconnects.
 const STALE_TOLERANCE_MS = 2 * SECOND_MS;
 
-/** The account listener is always attached, so its state tells whether the database is reachable. */
-function syncAccount(backend, userId) {
-  let staleTimer;
-  function clearDatabaseFault() {
-    clearTimeout(staleTimer);
-    setConnectionFault('database', false);
-  }
+/**
+ * Keeps the session's `fieldName` equal to a document of the signed-in user while `isEnabled`.
+ * Such a listener is always attached, so its state tells whether the database is reachable.
+ */
+function useSessionDocument(fieldName, watchRecord, isEnabled) {
+  const { backend } = usePlatform();
+  const userId = useUserId();
 
-  const unsubscribe = subscribeWithRetry((observer) => watchAccount(backend, { userId }, observer), {
-    onData(account) {
-      clearDatabaseFault();
-      useSessionStore.setState({ account });
-    },
-    onStale() {
+  useEffect(() => {
+    if (!userId || !isEnabled) {
+      return undefined;
+    }
+    let staleTimer;
+    function clearFault() {
       clearTimeout(staleTimer);
-      staleTimer = setTimeout(() => setConnectionFault('database', true), STALE_TOLERANCE_MS);
-    },
-  });
-  return () => {
-    unsubscribe();
-    clearDatabaseFault();
-  };
-}
+      setConnectionFault(fieldName, false);
+    }
 
-function syncProfile(backend, userId) {
-  return subscribeWithRetry((observer) => watchUser(backend, { userId }, observer), {
-    onData: (profile) => useSessionStore.setState({ profile }),
-  });
+    const unsubscribe = subscribeWithRetry((observer) => watchRecord(backend, { userId }, observer), {
+      onData(record) {
+        clearFault();
+        useSessionStore.setState({ [fieldName]: record });
+      },
+      onStale() {
+        clearTimeout(staleTimer);
+        staleTimer = setTimeout(() => setConnectionFault(fieldName, true), STALE_TOLERANCE_MS);
+      },
+    });
+    return () => {
+      unsubscribe();
+      clearFault();
+    };
+  }, [backend, fieldName, isEnabled, userId, watchRecord]);
 }
 
 /** Keeps the session store equal to Firebase Auth and the user's own documents. Mounted once. */
 export function useSessionSync() {
   const { backend, reminders } = usePlatform();
   const queryClient = useQueryClient();
-  const userId = useUserId();
+  const isDisplay = useUserId()?.startsWith(DISPLAY_ID_PREFIX);
 
   useEffect(
     () =>
@@ -61,6 +67,7 @@ export function useSessionSync() {
       }),
     [backend, queryClient, reminders],
   );
-  useEffect(() => (userId ? syncProfile(backend, userId) : undefined), [backend, userId]);
-  useEffect(() => (userId ? syncAccount(backend, userId) : undefined), [backend, userId]);
+  useSessionDocument('profile', watchUser, !isDisplay);
+  useSessionDocument('account', watchAccount, !isDisplay);
+  useSessionDocument('display', watchDisplay, isDisplay);
 }

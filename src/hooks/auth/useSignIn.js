@@ -1,5 +1,6 @@
 import {
   requestSignInCode,
+  signInAsDisplay,
   signInWithCode,
   signInWithIdToken,
   signOutUser,
@@ -30,6 +31,10 @@ export function useSocialSignIn() {
     }
   }
   return useServiceMutation(signInWithProvider, { hasInlineError: true });
+}
+
+export function useSignInAsDisplay() {
+  return useServiceMutation(signInAsDisplay);
 }
 
 export function useSignOut() {

@@ -32,6 +32,11 @@ export function usePlaceMenu(place) {
           label: 'Review hidden posts',
           onPress: () => navigation.navigate('PostReview', { placeId: place.id }),
         },
+        {
+          icon: 'tv-outline',
+          label: place.operatorIds.includes(userId) ? 'Venue console' : 'I run this place',
+          onPress: () => navigation.navigate('OperatorConsole', { placeId: place.id }),
+        },
         isPresent && { icon: 'exit-outline', label: 'Check out', onPress: endCheckIn.mutate },
       ],
     });

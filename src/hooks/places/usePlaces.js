@@ -1,6 +1,13 @@
 import { useEffect } from 'react';
-import { createPlace, getPlace, listPlacesAtPoint, updatePlace } from '../../services/places.service.js';
+import {
+  createPlace,
+  getPlace,
+  listPlacesAtPoint,
+  updatePlace,
+  watchPlace,
+} from '../../services/places.service.js';
 import { getStoredPlace, storePlace, useStoredPlacesStore } from '../../store/storedPlacesStore.js';
+import { useLiveQuery } from '../useLiveQuery.js';
 import { useServiceMutation } from '../useServiceMutation.js';
 import { useServiceQuery } from '../useServiceQuery.js';
 
@@ -28,6 +35,10 @@ export function useOpenedPlace(placeId) {
   }, [place]);
 
   return placeQuery;
+}
+
+export function useLivePlace(placeId) {
+  return useLiveQuery('place', watchPlace, { placeId });
 }
 
 export function useStoredPlaces() {

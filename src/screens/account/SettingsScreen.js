@@ -1,3 +1,5 @@
+import { AboutRows } from '../../components/account/AboutRows.js';
+import { ShowOnDisplayRow } from '../../components/displays/ShowOnDisplayRow.js';
 import { GameSwitchRow } from '../../components/matching/GameSwitchRow.js';
 import { NotificationSwitches } from '../../components/notifications/NotificationSwitches.js';
 import { ListRow } from '../../components/ui/ListRow.js';
@@ -32,6 +34,7 @@ export function SettingsScreen({ navigation }) {
       <ScrollContent>
         <SectionHeader title="Visibility" />
         <GameSwitchRow />
+        <ShowOnDisplayRow />
         <ListRow
           icon="ban-outline"
           title="Blocked people"
@@ -50,18 +53,21 @@ export function SettingsScreen({ navigation }) {
         </Column>
         <SectionHeader title="Account" />
         <ListRow
-          icon="document-text-outline"
-          title="Terms of use"
-          onPress={() => navigation.navigate('Terms')}
-        />
-        <ListRow
           icon="log-out-outline"
           title="Sign out"
           caption={email}
           hasChevron={false}
-          hasDivider={false}
           onPress={() => signOut.confirmAndMutate(SIGN_OUT_QUESTION)}
         />
+        <ListRow
+          icon="trash-outline"
+          title="Delete account"
+          caption="Removes your profile and memberships"
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+        <SectionHeader title="About" />
+        <AboutRows />
       </ScrollContent>
     </ScreenLayout>
   );

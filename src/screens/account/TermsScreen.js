@@ -1,8 +1,7 @@
 import { MIN_AGE_YEARS, PRESENCE_DURATION_HOURS } from '@rambla/domain';
-import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
-import { ScrollContent } from '../../components/ui/ScrollContent.js';
-import { Column } from '../../components/ui/Stack.js';
-import { Text } from '../../components/ui/Text.js';
+import { ArticleLayout } from '../../components/ui/ArticleLayout.js';
+import { Button } from '../../components/ui/Button.js';
+import { usePlatform } from '../../hooks/usePlatform.js';
 
 const SECTIONS = [
   {
@@ -24,20 +23,15 @@ const SECTIONS = [
 ];
 
 export function TermsScreen() {
-  return (
-    <ScreenLayout title="Terms of use">
-      <ScrollContent>
-        <Column gap="xl" hasGutter paddingTop="lg">
-          {SECTIONS.map(({ title, text }) => (
-            <Column key={title} gap="sm">
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              <Text color="textSecondary">{text}</Text>
-            </Column>
-          ))}
-        </Column>
-      </ScrollContent>
-    </ScreenLayout>
+  const { legal, externalApps } = usePlatform();
+  const footer = (
+    <Button
+      label="Read the full terms"
+      icon="open-outline"
+      variant="outline"
+      onPress={() => externalApps.openUrl(legal.termsUrl)}
+    />
   );
+
+  return <ArticleLayout title="Terms of use" sections={SECTIONS} footer={footer} />;
 }

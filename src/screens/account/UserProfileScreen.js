@@ -9,7 +9,7 @@ export function UserProfileScreen({ route }) {
 
   return (
     <QueryScreen
-      query={userQuery}
+      query={userQuery.data?.status === 'deleted' ? { data: null } : userQuery}
       skeleton={<UserDetailsSkeleton />}
       missing={
         <EmptyView

@@ -1,6 +1,7 @@
 import { MyBookings } from '../../components/bookings/MyBookings.js';
 import { MyTickets } from '../../components/events/MyTickets.js';
 import { BuyerOrders } from '../../components/market/BuyerOrders.js';
+import { MyPrizes } from '../../components/sweepstakes/MyPrizes.js';
 import { TabHeader } from '../../components/ui/ScreenHeader.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { SegmentedControl } from '../../components/ui/SegmentedControl.js';
@@ -10,6 +11,7 @@ const SECTIONS = [
   { value: 'tickets', label: 'My tickets', Content: MyTickets },
   { value: 'orders', label: 'Orders', Content: BuyerOrders },
   { value: 'bookings', label: 'My bookings', Content: MyBookings },
+  { value: 'prizes', label: 'Prizes', Content: MyPrizes },
 ];
 
 export function WalletScreen({ navigation, route }) {

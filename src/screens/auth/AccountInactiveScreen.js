@@ -1,17 +1,25 @@
 import { EmptyView } from '../../components/ui/EmptyView.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
+import { useOwnProfile } from '../../hooks/auth/useSession.js';
 import { useSignOut } from '../../hooks/auth/useSignIn.js';
+import { usePlatform } from '../../hooks/usePlatform.js';
 
 export function AccountInactiveScreen() {
+  const { contactEmail } = usePlatform().legal;
+  const isDeleted = useOwnProfile().status === 'deleted';
   const signOut = useSignOut();
 
   return (
     <ScreenLayout header={null}>
       <EmptyView
-        icon="ban-outline"
-        tone="danger"
-        title="Account suspended"
-        message="A moderator suspended this account for breaking the community rules."
+        icon={isDeleted ? 'trash-outline' : 'ban-outline'}
+        tone={isDeleted ? 'neutral' : 'danger'}
+        title={isDeleted ? 'Account deleted' : 'Account suspended'}
+        message={
+          isDeleted
+            ? 'Its data is being removed. You can sign up again in a few minutes.'
+            : `A moderator suspended it for breaking the community rules. To appeal, write to ${contactEmail}.`
+        }
         action={{ label: 'Sign out', variant: 'neutral', onPress: signOut.mutate }}
       />
     </ScreenLayout>

@@ -7,13 +7,15 @@ import { Heading } from '../../components/ui/Heading.js';
 import { Logo } from '../../components/ui/Logo.js';
 import { ScrollContent } from '../../components/ui/ScrollContent.js';
 import { Column } from '../../components/ui/Stack.js';
+import { TextButton } from '../../components/ui/TextButton.js';
 import { TextField } from '../../components/ui/TextField.js';
-import { useRequestSignInCode } from '../../hooks/auth/useSignIn.js';
+import { useRequestSignInCode, useSignInAsDisplay } from '../../hooks/auth/useSignIn.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
 export function SignInScreen({ navigation }) {
   const form = useSchemaForm(requestSignInCodeSchema, { email: '' });
   const requestCode = useRequestSignInCode();
+  const signInAsDisplay = useSignInAsDisplay();
 
   const submitEmail = form.handleSubmit(({ email }) =>
     requestCode.mutate({ email }, { onSuccess: () => navigation.navigate('SignInCode', { email }) }),
@@ -42,6 +44,11 @@ export function SignInScreen({ navigation }) {
         <SignInStatus mutation={requestCode} onRetry={submitEmail} />
         <Button label="Send me a code" isBusy={requestCode.isPending} needsConnection onPress={submitEmail} />
         <SocialSignInButtons />
+        <TextButton
+          label="Use this device as a venue display"
+          isDisabled={signInAsDisplay.isPending}
+          onPress={signInAsDisplay.mutate}
+        />
       </Column>
     </ScrollContent>
   );

@@ -4,6 +4,7 @@ import { FormLayout } from '../../components/ui/FormLayout.js';
 import { OptionCardsField } from '../../components/ui/OptionCardsField.js';
 import { SelectField } from '../../components/ui/SelectField.js';
 import { useCreateGroup, useGroupTree, useOwnMemberships } from '../../hooks/groups/useGroups.js';
+import { useRandomId } from '../../hooks/useRandomId.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
 const PRIVACY_OPTIONS = [
@@ -14,6 +15,7 @@ const PRIVACY_OPTIONS = [
 export function CreateGroupScreen({ navigation, route }) {
   const { placeId, parentId } = route.params;
   const form = useSchemaForm(createGroupSchema, {
+    groupId: useRandomId(),
     placeId,
     parentId,
     name: '',

@@ -1,0 +1,16 @@
+import { PEOPLE } from '../../../dev/seed/people.js';
+import { uploadSeedPhoto } from '../../../dev/seed/support.js';
+import { buildProfileInput, createAuthUser } from '../factories/account.js';
+import { runAction, server } from '../server.js';
+
+/** Creates a new user with the name and photo of a seeded person, for a flow that must not change the seed. */
+export async function createSeedLookalike(handle) {
+  const { displayName, photoName } = PEOPLE.find((person) => person.handle === handle);
+  const user = await createAuthUser();
+  await runAction(
+    user,
+    'createProfile',
+    buildProfileInput({ displayName, photoUrl: await uploadSeedPhoto(server, user, photoName) }),
+  );
+  return user;
+}

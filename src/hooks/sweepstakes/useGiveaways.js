@@ -1,0 +1,59 @@
+import {
+  countSweepstakeEntries,
+  enterSweepstake,
+  redeemPrize,
+  saveSweepstake,
+  watchGiveaway,
+  watchOwnEntry,
+  watchPrizes,
+  watchSweepstakes,
+} from '../../services/giveaways.service.js';
+import { useUserId } from '../auth/useSession.js';
+import { useLiveList, useLiveQuery } from '../useLiveQuery.js';
+import { useServiceMutation } from '../useServiceMutation.js';
+import { useServiceQuery } from '../useServiceQuery.js';
+
+/** A live query of a chest or sweepstake, with `hasEntered` for the user. */
+export function useGiveaway(collectionName, giveawayId) {
+  const giveawayQuery = useLiveQuery('giveaway', watchGiveaway, { collectionName, giveawayId });
+  const entryQuery = useLiveQuery('ownEntry', watchOwnEntry, {
+    collectionName,
+    giveawayId,
+    userId: useUserId(),
+  });
+
+  if (entryQuery.data === undefined) {
+    return entryQuery;
+  }
+  return {
+    ...giveawayQuery,
+    data: giveawayQuery.data && { ...giveawayQuery.data, hasEntered: entryQuery.data !== null },
+  };
+}
+
+export function useSweepstakes(scopeField, scopeValues) {
+  return useLiveList('sweepstakes', watchSweepstakes, { scopeField, scopeValues });
+}
+
+export function useEntryCount(sweepstakeId) {
+  return useServiceQuery('entryCount', countSweepstakeEntries, { sweepstakeId }).data;
+}
+
+export function usePrizes() {
+  return useLiveList('prizes', watchPrizes, { userId: useUserId() });
+}
+
+export function useSaveSweepstake() {
+  return useServiceMutation(saveSweepstake, { hasInlineError: true, successMessage: 'Sweepstake saved.' });
+}
+
+export function useEnterSweepstake() {
+  return useServiceMutation(enterSweepstake, {
+    invalidates: ['entryCount'],
+    successMessage: 'You are in. Good luck!',
+  });
+}
+
+export function useRedeemPrize() {
+  return useServiceMutation(redeemPrize, { hasInlineError: true });
+}
