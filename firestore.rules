@@ -33,6 +33,7 @@ service cloud.firestore {
 
     match /users/{userId} {
       allow get: if isUser(userId) || isMember();
+      allow list: if hasRole('admin') && resource.data.status == 'suspended';
     }
 
     match /users/{userId}/private/account {
@@ -265,8 +266,9 @@ service cloud.firestore {
     // sweepstakes
 
     match /chests/{chestId} {
-      allow read: if isMember();
-      allow list: if isDisplayAt(resource.data.placeId);
+      // A list must name one place, so that nobody can search all chests for a winner.
+      allow get: if isMember();
+      allow list: if (isMember() && resource.data.placeId.size() > 0) || isDisplayAt(resource.data.placeId);
     }
 
     match /sweepstakes/{sweepstakeId} {

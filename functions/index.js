@@ -1,3 +1,4 @@
+import { setGlobalOptions } from 'firebase-functions/options';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { createFunctions } from './src/createFunctions.js';
 import { createMailer } from './src/mail/createMailer.js';
@@ -13,6 +14,15 @@ function getRequiredValue(parameter) {
   }
   return value;
 }
+
+function sendMail(mail) {
+  return createMailer({ smtpUrl: getRequiredValue(smtpUrl), sender: getRequiredValue(mailSender) }).sendMail(
+    mail,
+  );
+}
+
+// It bounds the bill of a traffic spike. An instance serves 80 requests at once.
+setGlobalOptions({ maxInstances: 10, memory: '512MiB' });
 
 export const {
   account,
@@ -33,7 +43,7 @@ export const {
   secrets: [smtpUrl, hmacSecret],
   createDependencies: () => ({
     hmacSecret: getRequiredValue(hmacSecret),
-    mailer: createMailer({ smtpUrl: getRequiredValue(smtpUrl), sender: getRequiredValue(mailSender) }),
+    mailer: { sendMail },
     // No provider is chosen. See docs/payments.md for the adapter that goes here.
     paymentGateway: null,
   }),

@@ -41,6 +41,9 @@ test.each([
   ['1.2.3', 'EUR', 'money_invalid'],
   ['$5', 'EUR', 'money_invalid'],
   ['US$ 5', 'UYU', 'money_invalid'],
+  ['U$S 5', 'UYU', 'money_invalid'],
+  ['R$ 5', 'UYU', 'money_invalid'],
+  ['5 euros', 'UYU', 'money_invalid'],
   ['99999999999999', 'EUR', 'money_too_large'],
 ])('%j in %s is refused as %s', (text, currency, code) => {
   expect(() => parseMoney(text, currency)).toThrow(code);

@@ -3,6 +3,7 @@ import {
   createTextSchema,
   getSearchPrefix,
   listSearchPrefixes,
+  normalizeDigits,
   normalizeSearchText,
   requestSignInCodeSchema,
 } from '@rambla/domain';
@@ -59,3 +60,7 @@ test.each(['', 'ana', 'ana@example', 'ana@example.com, bo@example.com', 'ana@exa
     expect(requestSignInCodeSchema.safeParse({ email }).success).toBe(false);
   },
 );
+
+test.each(['١٢٣٤٥٦', '१२३४५६', '１２３４５６'])('%s is read as 123456', (text) => {
+  expect(normalizeDigits(text)).toBe('123456');
+});

@@ -1,12 +1,13 @@
 import { assertFails } from '@firebase/rules-unit-testing';
+import { listAllDocuments } from '../../dev/backend/listAllDocuments.js';
 import { finishAccountDeletions } from '../../functions/src/account/deleteAccount.js';
 import { syncEventTickets } from '../../functions/src/events/syncEventTickets.js';
 import * as products from '../../functions/src/market/products.js';
-import { buildProfileInput } from '../support/factories/account.js';
+import { drawDueSweepstakes } from '../../functions/src/sweepstakes/sweepstakes.js';
+import { buildProfileInput, createAuthUser } from '../support/factories/account.js';
 import { createUsersOfEveryFeature } from '../support/factories/everyFeature.js';
-import { listAllDocuments } from '../support/listAllDocuments.js';
 import { writeDocumentAs } from '../support/rules.js';
-import { buildContext, listRecords, readRecord, runAction, server } from '../support/server.js';
+import { buildContext, db, listRecords, readRecord, runAction, server } from '../support/server.js';
 import { getTimeInHours } from '../support/time.js';
 
 jest.mock('firebase-functions/logger');
@@ -23,15 +24,17 @@ async function settleBlockers({ owner, order, bookingId, event }) {
   await runAction(owner, 'cancelBooking', { bookingId });
   await runAction(owner, 'cancelEvent', event);
   await syncEventTickets(buildContext());
+  await drawDueSweepstakes(buildContext({ now: getTimeInHours(3) }));
 }
 
 describe('before everything is settled', () => {
   beforeAll(createScenario);
 
-  test('the open order, booking and event are listed', async () => {
+  test('the open order, booking, sweepstake and event are listed', async () => {
     expect(await runAction(scenario.owner, 'listDeletionBlockers', {})).toMatchObject([
       { kind: 'order' },
       { kind: 'booking' },
+      { kind: 'sweepstake' },
       { kind: 'event' },
     ]);
   });
@@ -69,7 +72,7 @@ describe.each([
   test('leaves their name, e-mail address and photos nowhere', async () => {
     const personalData = new RegExp([...user.displayName.split(' '), user.email, ...photoIds].join('|'), 'i');
 
-    const matches = (await listAllDocuments()).filter((snapshot) =>
+    const matches = (await listAllDocuments(db)).filter((snapshot) =>
       personalData.test(snapshot.ref.path + JSON.stringify(snapshot.data())),
     );
 
@@ -103,4 +106,13 @@ describe.each([
       code: 'account_inactive',
     });
   });
+});
+
+test('a user without a profile can delete their account', async () => {
+  const user = await createAuthUser();
+
+  await runAction(user, 'deleteAccount', {});
+  await finishAccountDeletions(buildContext());
+
+  await expect(server.auth.getUser(user.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 });

@@ -214,3 +214,17 @@ test('after a seeded sequence of bookings, releases and edits, availability equa
     sortBy(listTakenIntervals(await listRecords(`calendars/${calendar.id}/availability`)), ['start']),
   ).toEqual(intervals);
 });
+
+test('a request at an outdated price is refused', async () => {
+  calendar.priceCents -= 1;
+
+  await expect(bookAt(SLOT_START, { mode: 'request' })).rejects.toMatchObject({ code: 'price_changed' });
+});
+
+test('the provider gets a mail about a request', async () => {
+  await bookAt(SLOT_START, { mode: 'request' });
+
+  expect(await listRecords('mailOutbox', { recipientId: provider.id })).toMatchObject([
+    { subject: 'A request waits for your answer: Haircut' },
+  ]);
+});

@@ -1,7 +1,10 @@
+import { closeStaleDeliveries } from '../../functions/src/deliveries/closeStaleDeliveries.js';
 import { createUser, createUserWithRole } from '../support/factories/account.js';
 import { createOpenDelivery } from '../support/factories/deliveries.js';
+import { blockUser } from '../support/factories/social.js';
 import { getNetChargedCents } from '../support/payments.js';
-import { countOutcomes, readRecord, runAction } from '../support/server.js';
+import { buildContext, countOutcomes, readRecord, runAction } from '../support/server.js';
+import { getTimeInHours } from '../support/time.js';
 
 let seller;
 let courier;
@@ -105,4 +108,25 @@ describe('after pickup', () => {
 
     expect(await getNetChargedCents(seller.id)).toBe(0);
   });
+});
+
+test('a courier whom the buyer has blocked cannot take the job', async () => {
+  const { buyerId } = await readRecord(`orders/${orderId}`);
+  await blockUser({ id: buyerId }, courier);
+
+  await expect(runStep(courier, 'acceptDelivery')).rejects.toMatchObject({ code: 'delivery_not_open' });
+});
+
+test.each([
+  [['acceptDelivery'], 2, 'accepted'],
+  [['acceptDelivery'], 4, 'open'],
+  [['acceptDelivery', 'pickUpDelivery'], 4, 'failed'],
+])('after %j and %d hours without a step, the job is %s', async (actionNames, hourCount, expectedStatus) => {
+  for (const actionName of actionNames) {
+    await runStep(courier, actionName);
+  }
+
+  await closeStaleDeliveries(buildContext({ now: getTimeInHours(hourCount) }));
+
+  expect(await readDelivery()).toMatchObject({ status: expectedStatus });
 });

@@ -12,8 +12,10 @@ function inspectEntry(entryPath) {
 
 const productionEntry = inspectEntry('./functions/index.js');
 
-test('the production and dev entries export the same functions', () => {
-  expect(inspectEntry('./dev/functions/index.js').exportNames).toEqual(productionEntry.exportNames);
+test('the dev entry exports the production functions and the benchmark baseline', () => {
+  expect(inspectEntry('./dev/functions/index.js').exportNames).toEqual(
+    [...productionEntry.exportNames, 'runBareTransaction'].sort(),
+  );
 });
 
 test.each(['sharp', 'geo-tz'])('importing the entry does not load %s', (packageName) => {

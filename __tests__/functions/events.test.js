@@ -3,6 +3,8 @@ import { syncEventTickets } from '../../functions/src/events/syncEventTickets.js
 import * as ticketRefunds from '../../functions/src/events/ticketRefunds.js';
 import { createUser } from '../support/factories/account.js';
 import { buyTickets, createEvent } from '../support/factories/events.js';
+import { createOrder, createProduct } from '../support/factories/market.js';
+import { blockUser } from '../support/factories/social.js';
 import { getNetChargedCents, listCharges, runPaymentJobs } from '../support/payments.js';
 import { buildContext, countOutcomes, listRecords, readRecord, runAction } from '../support/server.js';
 import { getTimeInHours } from '../support/time.js';
@@ -116,4 +118,47 @@ describe('cancelling', () => {
     const refundsByCharge = (await listCharges(organiser.id)).map(({ refunds }) => Object.values(refunds));
     expect(refundsByCharge).toEqual(range(80).map(() => [1000]));
   }, 240_000);
+});
+
+test('an event that has ended cannot be cancelled', async () => {
+  await expect(runAction(organiser, 'cancelEvent', event, { now: getTimeInHours(53) })).rejects.toMatchObject(
+    { code: 'event_ended' },
+  );
+});
+
+test('someone who has blocked the organiser cannot be made door staff', async () => {
+  await blockUser(buyer, organiser);
+
+  await expect(
+    runAction(organiser, 'setDoorStaff', { ...event, staffIds: [buyer.id] }),
+  ).rejects.toMatchObject({ code: 'user_unavailable' });
+});
+
+describe("a cancelled event's product", () => {
+  let lines;
+
+  beforeEach(async () => {
+    lines = [
+      {
+        product: await createProduct({
+          seller: organiser,
+          place: { id: event.placeId },
+          eventId: event.eventId,
+        }),
+        qty: 1,
+      },
+    ];
+    await createOrder(buyer, lines);
+    await runAction(organiser, 'cancelEvent', event);
+  });
+
+  test('is no longer sold', async () => {
+    await expect(createOrder(buyer, lines)).rejects.toMatchObject({ code: 'product_unavailable' });
+  });
+
+  test('has its open orders refunded', async () => {
+    await syncEventTickets(buildContext());
+
+    expect(await getNetChargedCents(organiser.id)).toBe(0);
+  });
 });

@@ -9,7 +9,7 @@ import {
   createSweepstake,
   createVenue,
 } from '../support/factories/displays.js';
-import { createCheckIn } from '../support/factories/places.js';
+import { createCheckIn, createPlace } from '../support/factories/places.js';
 import { buildContext, listRecords, readRecord, runAction } from '../support/server.js';
 import { getTimeInHours } from '../support/time.js';
 
@@ -57,7 +57,31 @@ describe('a chest', () => {
     await expect(tapChest(guest, hourCount)).rejects.toMatchObject({ code: 'giveaway_not_open' });
   });
 
+  test('cannot overlap another at its place', async () => {
+    await expect(createChest(venue.operator, display.id)).rejects.toMatchObject({ code: 'chest_overlaps' });
+  });
+
+  test('cannot be withdrawn after a tap', async () => {
+    await tapChest();
+
+    await expect(runAction(venue.operator, 'deleteChest', { chestId })).rejects.toMatchObject({
+      code: 'terms_fixed',
+    });
+  });
+
+  test('does not name a winner who tapped during a private check-in', async () => {
+    await runAction(guest, 'setShowOnDisplay', { showOnDisplay: true });
+    await createCheckIn(guest, venue.place, { isPrivate: true });
+    await tapChest();
+    await createCheckIn(guest, await createPlace());
+
+    await requestDraw(1);
+
+    expect(await readChest()).toMatchObject({ hasWinner: true, winner: null });
+  });
+
   test('that is in person only refuses a virtual check-in', async () => {
+    await runAction(venue.operator, 'deleteChest', { chestId });
     ({ chestId } = await createChest(venue.operator, display.id, { isInPersonOnly: true }));
 
     await expect(tapChest()).rejects.toMatchObject({ code: 'in_person_only' });

@@ -1,6 +1,9 @@
+import * as deleteMessages from '../../functions/src/chat/deleteMessages.js';
+import { clearEmptyGroups } from '../../functions/src/groups/leaveGroup.js';
 import { createUser } from '../support/factories/account.js';
 import { createGroup, createGroupMember, sendMessage } from '../support/factories/social.js';
-import { listRecords, readRecord, runAction } from '../support/server.js';
+import { buildContext, listRecords, readRecord, runAction } from '../support/server.js';
+import { getTimeInHours } from '../support/time.js';
 
 let host;
 let user;
@@ -145,4 +148,25 @@ describe('leaving', () => {
     expect(await readMembership(user, group)).toMatchObject({ role: 'host' });
     expect(await listRecords('messages', { conversationId: group.id })).toEqual([]);
   });
+});
+
+test('what was written before a member joined is not unread', async () => {
+  const group = await createGroup(host);
+  await sendMessage(host, group.id);
+
+  await joinGroup(user, group);
+
+  expect(await readRecord(`users/${user.id}/private/chatState`)).toMatchObject({
+    readCounts: { [group.id]: 1 },
+  });
+});
+
+test('the job deletes a group whose last leave was interrupted', async () => {
+  const group = await createGroup(host);
+  jest.spyOn(deleteMessages, 'deleteMessageHistory').mockRejectedValueOnce(new Error('Injected failure'));
+  await expect(leaveGroup(host, group)).rejects.toThrow('Injected failure');
+
+  await clearEmptyGroups(buildContext({ now: getTimeInHours(1) }));
+
+  expect(await readRecord(`groups/${group.id}`)).toBeNull();
 });

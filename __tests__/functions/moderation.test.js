@@ -112,3 +112,20 @@ describe('admins', () => {
     await expect(suspendAuthor(host)).rejects.toMatchObject({ code: 'forbidden' });
   });
 });
+
+test("a host's review queue lists a hidden post", async () => {
+  await hidePost(post);
+
+  expect(await runAction(host, 'listPostsToReview', { placeId: place.id })).toMatchObject([{ id: post.id }]);
+});
+
+test('a user can be reported again after a dismissal', async () => {
+  const reportId = `user_${author.id}`;
+  const input = { targetType: 'user', targetId: author.id, reason: 'spam' };
+  await runAction(host, 'createReport', input);
+  await runAction(await createUserWithRole('admin'), 'resolveReport', { reportId, decision: 'dismiss' });
+
+  await runAction(host, 'createReport', input);
+
+  expect(await readRecord(`reports/${reportId}`)).toMatchObject({ status: 'open' });
+});

@@ -123,3 +123,11 @@ test('stock stays held while a charge can still arrive', async () => {
 
   expect(await readStock(product)).toBe(99);
 });
+
+test('the buyer is told of a payment that the job declines', async () => {
+  await buyUnit('timeoutBeforeCharge');
+
+  await runPaymentJobs(11);
+
+  expect(await listRecords(`users/${buyer.id}/notifications`)).toMatchObject([{ type: 'payment_declined' }]);
+});

@@ -9,11 +9,11 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
+import { listAllDocuments } from '../../dev/backend/listAllDocuments.js';
 import { createUser } from '../support/factories/account.js';
 import { createDisplay, createPairedDisplay, createVenue } from '../support/factories/displays.js';
 import { createEvent } from '../support/factories/events.js';
 import { createUsersOfEveryFeature } from '../support/factories/everyFeature.js';
-import { listAllDocuments } from '../support/listAllDocuments.js';
 import { getClientDb } from '../support/rules.js';
 import { db, runAction, server } from '../support/server.js';
 
@@ -78,7 +78,7 @@ const EXPECTED_ACCESS = {
 };
 
 const SERVER_ONLY_COLLECTIONS =
-  'signInCodes rateLimits photos photoFiles heatScores processedMessages players gameActions refunds orderCounters mailOutbox accountDeletions fakeCharges';
+  'signInCodes rateLimits photos photoFiles heatScores processedMessages players gameActions refunds orderCounters mailOutbox accountDeletions suspensions fakeCharges';
 const ACCESS_ROWS = [
   ...Object.entries(EXPECTED_ACCESS),
   ...SERVER_ONLY_COLLECTIONS.split(' ').map((collectionName) => [collectionName, {}]),
@@ -96,7 +96,7 @@ beforeAll(async () => {
   await createEvent(owner, { isDraft: true });
   await runAction(admin, 'setSuspension', { otherUserId: suspended.id, isSuspended: true });
   await runAction(deleted, 'deleteAccount', {});
-  snapshots = await listAllDocuments();
+  snapshots = await listAllDocuments(db);
 
   const otherDisplays = {
     unpairedDisplay: await createDisplay(),

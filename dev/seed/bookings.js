@@ -58,7 +58,7 @@ export async function seedBookings(server, { users, places }) {
   for (const [handle, dayCount, clockTime, mode] of HAIRCUTS) {
     const selection = { start: getZonedTime(getDate(dayCount), clockTime, TIME_ZONE) };
     await server.runAction(users[handle], 'createBooking', {
-      ...buildPayment(mode === 'payment' ? HAIRCUT.priceCents : 0),
+      ...buildPayment(HAIRCUT.priceCents),
       calendarId: haircutId,
       mode,
       selection,
@@ -66,7 +66,7 @@ export async function seedBookings(server, { users, places }) {
   }
   const selection = { arrivalDate: getDate(7), departureDate: getDate(9) };
   await server.runAction(users.ana, 'createBooking', {
-    ...buildPayment(0),
+    ...buildPayment(2 * ROOM.priceCents),
     calendarId: roomId,
     mode: 'request',
     selection,

@@ -7,15 +7,18 @@ import { chatActions } from './chat/actions.js';
 import { checkInActions } from './checkIns/actions.js';
 import { deleteExpiredPresences } from './checkIns/deleteExpiredPresences.js';
 import { deliveryActions } from './deliveries/actions.js';
+import { closeStaleDeliveries } from './deliveries/closeStaleDeliveries.js';
 import { displayActions } from './displays/actions.js';
 import { eventActions } from './events/actions.js';
 import { syncEventTickets } from './events/syncEventTickets.js';
 import { groupActions } from './groups/actions.js';
+import { clearEmptyGroups } from './groups/leaveGroup.js';
 import { recomputeHeatScores } from './heat/recomputeHeatScores.js';
 import { sendOutboxMail } from './mail/outbox.js';
 import { marketActions } from './market/actions.js';
 import { matchingActions } from './matching/actions.js';
 import { moderationActions } from './moderation/actions.js';
+import { settleSuspensions } from './moderation/settleSuspensions.js';
 import { reconcilePayments } from './payments/reconcilePayments.js';
 import { retryRefunds } from './payments/refunds.js';
 import { photoActions } from './photos/actions.js';
@@ -55,6 +58,9 @@ export const SCHEDULES = {
       drawDueChests,
       drawDueSweepstakes,
       finishAccountDeletions,
+      settleSuspensions,
+      closeStaleDeliveries,
+      clearEmptyGroups,
       closeDueBookings,
       syncEventTickets,
       deleteExpiredPresences,

@@ -37,9 +37,7 @@ async function createBooking(
   calendar,
   { selection, unitCount, mode = 'payment', paymentToken = 'approved', ...contextOverrides },
 ) {
-  const payment = buildPaymentFields(mode === 'payment' ? calendar.priceCents * unitCount : 0, {
-    paymentToken,
-  });
+  const payment = buildPaymentFields(calendar.priceCents * unitCount, { paymentToken });
   const { purchaseId } = await runAction(
     customer,
     'createBooking',

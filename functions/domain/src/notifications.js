@@ -5,6 +5,7 @@ export const NOTIFICATION_CATEGORIES = {
   group_handed_over: 'social',
   chat_request_accepted: 'social',
   match_made: 'social',
+  payment_declined: 'commerce',
   order_placed: 'commerce',
   order_cancelled: 'commerce',
   order_preparing: 'commerce',

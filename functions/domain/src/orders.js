@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { paymentFields } from './payments.js';
 import { createTextSchema, idSchema, pointSchema } from './schemas.js';
+import { normalizeDigits } from './text.js';
 
 export const MAX_ORDER_LINE_COUNT = 20;
 export const MAX_LINE_QTY = 99;
@@ -13,7 +14,7 @@ const destinationSchema = z.object({
   phone: z
     .string()
     .max(40, PHONE_MESSAGE)
-    .overwrite((text) => text.normalize('NFKC').replace(/[\s()./\p{Pd}\p{Cf}]/gu, ''))
+    .overwrite((text) => normalizeDigits(text).replace(/[\s()./\p{Pd}\p{Cf}]/gu, ''))
     .regex(/^\+?\d{6,15}$/, PHONE_MESSAGE),
 });
 

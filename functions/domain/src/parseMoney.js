@@ -1,34 +1,15 @@
+import { isCurrencyAffix } from './currencyAffixes.js';
 import { DomainError } from './DomainError.js';
 import { getMinorUnitDigits, MAX_AMOUNT_CENTS } from './money.js';
-
-// The zero of the Arabic, Persian, Devanagari, Bengali and Thai digits.
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
-const NON_LATIN_DIGIT = /[٠-٩۰-۹०-९০-৯๐-๙]/g;
-
-const CURRENCY_WORD =
-  /^(euros?|pesos?|dollars?|reais|yen|kr|zł|kč|ft|lei|rs|rp|rm|r|s?fr|tl|ksh|s\/|q|bs|gs|đ|円|元|원|руб|р|грн|лв|บาท|د[.]?[اكبتإمجع]|ر[.]?[سقع])$/;
-const CURRENCIES_BY_SYMBOL = {
-  '€': /EUR/,
-  '£': /GBP|EGP|FKP|GIP|SHP|SYP|LBP|SSP/,
-  '¥': /JPY|CNY/,
-  '₹': /INR/,
-  $: /^(?!EUR|GBP|JPY|CNY|INR)/,
-};
+import { normalizeDigits } from './text.js';
 
 // Groups of three digits, or of two as in India, with one kind of separator.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3}$/;
 // A prefix, the number and a suffix. A dot after a letter ends an abbreviation, as in "Rs.500".
 const AMOUNT = /^([^\d.,]*\p{L}\.\s*|[^\d.,]*)([.,]?\d(?:[\d., ']*\d)?)[.,]?(\D*)$/u;
 
-function convertToLatinDigit(digit) {
-  const codePoint = digit.codePointAt(0);
-  return codePoint - ZERO_CODE_POINTS.findLast((zero) => zero <= codePoint);
-}
-
 function normalizeAmountText(text) {
-  return text
-    .normalize('NFKC')
-    .replace(NON_LATIN_DIGIT, convertToLatinDigit)
+  return normalizeDigits(text)
     .replace(/[\u200e\u200f\u061c]/g, '')
     .replace(/٫/g, '.')
     .replace(/[’‘٬]/g, "'")
@@ -36,17 +17,6 @@ function normalizeAmountText(text) {
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();
-}
-
-/** Returns true if `affix`, the text before or after the number, is empty or can name `currency`. */
-function isCurrencyAffix(affix, currency) {
-  const text = affix.replace(currency.toLowerCase(), '').trim().replace(/\.$/, '');
-  const [, symbol] = text.match(/^[a-z]{0,3}(\p{Sc})[a-z]?$/u) ?? [];
-  if (symbol) {
-    const isOtherDollar = text.startsWith('us') && currency !== 'USD';
-    return !isOtherDollar && (CURRENCIES_BY_SYMBOL[symbol]?.test(currency) ?? true);
-  }
-  return text === '' || CURRENCY_WORD.test(text);
 }
 
 /** Splits `numberText` at its decimal separator, if it has one. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countGraphemes } from './text.js';
+import { countGraphemes, normalizeDigits } from './text.js';
 
 // The longest standard emoji sequence has 15 UTF-16 code units.
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
@@ -62,8 +62,7 @@ export function createIntegerSchema(
   message = `Enter a whole number from ${min} to ${max.toLocaleString('en')}.`,
 ) {
   function parseText(text) {
-    const digits = text
-      .normalize('NFKC')
+    const digits = normalizeDigits(text)
       .trim()
       .replace(/[., ](?=\d{3}(?!\d))/g, '');
     return /^\d+$/.test(digits) ? Number(digits) : NaN;
@@ -81,6 +80,6 @@ export function createDigitCodeSchema(digitCount) {
   return z
     .string()
     .max(64, { error: formatMessage, abort: true })
-    .overwrite((text) => text.normalize('NFKC').replace(/[\s\p{Pd}]/gu, ''))
+    .overwrite((text) => normalizeDigits(text).replace(/[\s\p{Pd}]/gu, ''))
     .regex(new RegExp(`^\\d{${digitCount}}$`), formatMessage);
 }

@@ -21,3 +21,15 @@ export function normalizeSearchText(text) {
 export function sliceGraphemes(text, count) {
   return [...splitGraphemes(text)].slice(0, count).join('');
 }
+
+// The zero of the Arabic, Persian, Devanagari, Bengali and Thai digits.
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+const NON_LATIN_DIGIT = /[٠-٩۰-۹०-९০-৯๐-๙]/g;
+
+/** Returns `text` in NFKC, with the digits of other scripts' keypads as 0-9. */
+export function normalizeDigits(text) {
+  return text.normalize('NFKC').replace(NON_LATIN_DIGIT, (digit) => {
+    const codePoint = digit.codePointAt(0);
+    return codePoint - ZERO_CODE_POINTS.findLast((zero) => zero <= codePoint);
+  });
+}

@@ -1,10 +1,8 @@
 import dayjs from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone.js';
 import utcPlugin from 'dayjs/plugin/utc.js';
 
 // All time zone arithmetic is in this module. A `time` is a Date or epoch milliseconds.
 dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -15,9 +13,38 @@ export function addMilliseconds(time, durationMs) {
   return new Date(Number(time) + durationMs);
 }
 
+const NUMERIC_FIELDS = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+};
+const formatsByTimeZone = new Map();
+
+/**
+ * Returns how far the clocks of `timeZone` are ahead of UTC at `time`. It avoids `formatToParts`, and so dayjs's
+ * timezone plugin: Hermes on iOS labels the 3 of "GMT-3" as the minute (facebook/hermes#1601).
+ */
+export function getUtcOffsetMs(time, timeZone) {
+  if (!formatsByTimeZone.has(timeZone)) {
+    formatsByTimeZone.set(
+      timeZone,
+      new Intl.DateTimeFormat('en-US', { ...NUMERIC_FIELDS, hour12: false, timeZone }),
+    );
+  }
+  const minuteStart = Math.floor(time / MINUTE_MS) * MINUTE_MS;
+  const [month, day, year, hour, minute] = formatsByTimeZone
+    .get(timeZone)
+    .format(minuteStart)
+    .match(/\d+/g)
+    .map(Number);
+  return Date.UTC(year, month - 1, day, hour % 24, minute) - minuteStart;
+}
+
 /** Formats `time` with the dayjs `template` as wall-clock time in the IANA `timeZone`. */
 export function formatInTimeZone(time, timeZone, template) {
-  return dayjs(time).tz(timeZone).format(template);
+  return dayjs.utc(addMilliseconds(time, getUtcOffsetMs(time, timeZone))).format(template);
 }
 
 /** Formats `time` with the dayjs `template` in the time zone of this device. */
@@ -57,7 +84,12 @@ export function getMonthKey(localDate) {
   return localDate.slice(0, 7);
 }
 
-/** Returns the epoch milliseconds of a wall-clock time. One that daylight saving skips moves forward. */
+/** Returns the epoch milliseconds of a wall-clock time: the first of a repeated one, and later for a skipped one. */
 export function getZonedTime(localDate, clockTime, timeZone) {
-  return dayjs.tz(`${localDate} ${clockTime}`, timeZone).valueOf();
+  const wallTime = dayjs.utc(`${localDate} ${clockTime}`).valueOf();
+  const offsetsMs = [wallTime - DAY_MS, wallTime + DAY_MS].map((time) => getUtcOffsetMs(time, timeZone));
+  const validOffsetMs = offsetsMs.find(
+    (offsetMs) => getUtcOffsetMs(wallTime - offsetMs, timeZone) === offsetMs,
+  );
+  return wallTime - (validOffsetMs ?? offsetsMs[0]);
 }

@@ -32,21 +32,25 @@ export async function listDeletionBlockers(context) {
         .limit(BLOCKER_LIMIT),
     );
 
-  const [soldOrders, boughtOrders, deliveries, bookings, events] = await Promise.all([
+  const [soldOrders, boughtOrders, deliveries, bookings, chests, sweepstakes, events] = await Promise.all([
     listOwn('orders', 'sellerId', ['pending_payment', ...OPEN_ORDER_STATUSES]),
     listOwn('orders', 'buyerId', ['pending_payment', ...OPEN_ORDER_STATUSES]),
     listOwn('deliveries', 'courierId', ['accepted', 'picked_up']),
     listOwn('bookings', 'providerId', ['pending_payment', ...ACTIVE_BOOKING_STATUSES]),
+    listOwn('chests', 'creatorId', ['scheduled', 'open']),
+    listOwn('sweepstakes', 'creatorId', ['open', 'closed']),
     listEventsWithSales(context),
   ]);
   return [
-    ...uniqBy([...soldOrders, ...boughtOrders], ({ id }) => id).map(({ id, number }) => ({
-      kind: 'order',
+    ...uniqBy([...soldOrders, ...boughtOrders], ({ id }) => id).map(({ id, number, sellerId }) => ({
+      kind: sellerId === userId ? 'order' : 'purchase',
       id,
       name: `Order ${number}`,
     })),
     ...deliveries.map(({ id, orderNumber }) => ({ kind: 'delivery', id, name: `Order ${orderNumber}` })),
     ...bookings.map(({ id, title }) => ({ kind: 'booking', id, name: title })),
+    ...chests.map(({ id, prize }) => ({ kind: 'chest', id, name: prize })),
+    ...sweepstakes.map(({ id, prize }) => ({ kind: 'sweepstake', id, name: prize })),
     ...events.map(({ id, title }) => ({ kind: 'event', id, name: title })),
   ];
 }

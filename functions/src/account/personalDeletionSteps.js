@@ -1,5 +1,6 @@
-import { DELETED_USER } from '@rambla/domain';
+import { canCustomerCancel, DELETED_USER } from '@rambla/domain';
 import { FieldValue } from 'firebase-admin/firestore';
+import { cancelBooking } from '../bookings/bookingChanges.js';
 import { removeVisits } from '../checkIns/removeVisits.js';
 import { deleteDocuments, forEachDocument, updateDocuments, writeInBatches } from '../core/documents.js';
 import { leaveGroup } from '../groups/leaveGroup.js';
@@ -71,6 +72,14 @@ async function deleteGiveawayData({ db, userId }) {
   });
 }
 
+function cancelOwnBookings(context) {
+  const { db, userId, now } = context;
+  return forEachDocument(
+    db.collection('bookings').where('customerId', '==', userId),
+    (booking) => canCustomerCancel(booking, now) && cancelBooking(context, { bookingId: booking.id }),
+  );
+}
+
 async function anonymisePurchases({ db, userId }) {
   await updateDocuments(db.collection('orders').where('buyerId', '==', userId), { note: '' });
   await updateDocuments(db.collection('tickets').where('holderId', '==', userId), { holderPrefixes: [] });
@@ -89,6 +98,7 @@ export const PERSONAL_DELETION_STEPS = [
   leaveGroups,
   anonymiseMessages,
   deleteGiveawayData,
+  cancelOwnBookings,
   anonymisePurchases,
   deleteCorrespondence,
 ];

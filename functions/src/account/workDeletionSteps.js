@@ -4,7 +4,7 @@ import { deleteDocuments, forEachDocument, updateDocuments } from '../core/docum
 import { eraseDisplay } from '../displays/pairing.js';
 import { updateSummaryPlace } from '../heat/regionSummaries.js';
 import { eraseProduct } from '../market/products.js';
-import { deletePhoto } from '../photos/attachments.js';
+import { erasePhoto } from '../photos/attachments.js';
 
 // What account deletion withdraws of what a user offered to others. Each step takes that user's context.
 
@@ -22,9 +22,9 @@ function withdrawCalendars({ db, userId }) {
   });
 }
 
-async function withdrawEvents({ db, userId, now }) {
-  const eventsRef = db.collection('events');
-  const futureEventsQuery = eventsRef
+export async function withdrawEvents({ db, userId, now }) {
+  const futureEventsQuery = db
+    .collection('events')
     .where('organiserId', '==', userId)
     .where('endsAt', '>', now)
     .orderBy('endsAt', 'desc');
@@ -33,7 +33,10 @@ async function withdrawEvents({ db, userId, now }) {
     revision: FieldValue.increment(1),
     dueAt: now,
   });
-  await updateDocuments(eventsRef.where('staffIds', 'array-contains', userId), {
+}
+
+function leaveDoorStaff({ db, userId }) {
+  return updateDocuments(db.collection('events').where('staffIds', 'array-contains', userId), {
     staffIds: FieldValue.arrayRemove(userId),
   });
 }
@@ -67,9 +70,7 @@ async function detachPhoto(db, photoUrl) {
 function deletePhotos({ db, userId }) {
   return forEachDocument(db.collection('photos').where('ownerId', '==', userId), async ({ id }) => {
     await detachPhoto(db, formatPhotoUrl(id));
-    const batch = db.batch();
-    deletePhoto(db, batch, id);
-    await batch.commit();
+    await erasePhoto({ db }, { id });
   });
 }
 
@@ -77,6 +78,7 @@ export const WORK_DELETION_STEPS = [
   withdrawProducts,
   withdrawCalendars,
   withdrawEvents,
+  leaveDoorStaff,
   withdrawDisplays,
   deletePhotos,
 ];

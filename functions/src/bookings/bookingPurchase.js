@@ -9,7 +9,8 @@ import { getPlaceRef } from '../places/references.js';
 
 const REQUEST_TTL_MS = DAY_MS;
 
-async function reserveBooking({ db, userId, now }, transaction, { calendarId, mode, selection }, paymentId) {
+async function reserveBooking({ db, userId, now }, transaction, input, paymentId) {
+  const { calendarId, mode, selection } = input;
   const calendar = await getRequiredDocument(transaction, getCalendarRef(db, calendarId));
   const { ownerId: providerId, placeId, kind, title, timeZone, currency } = calendar;
   if (!calendar.active || !calendar.bookingModes.includes(mode)) {
@@ -52,10 +53,10 @@ async function reserveBooking({ db, userId, now }, transaction, { calendarId, mo
     createdAt: now,
   });
 
-  // A request is paid in person, so it passes through the flow with a total of zero.
+  // A request is paid in person, so it passes through the flow without a charge.
   const payees =
     mode === 'payment' ? [{ role: 'provider', userId: providerId, amountCents: totalCents }] : [];
-  return { purchaseId: bookingRef.id, currency, payees };
+  return { purchaseId: bookingRef.id, currency, payees, totalCents };
 }
 
 /** A request expires after 24 hours or at its start; one for a stay whose arrival time has passed, at its end. */

@@ -1,9 +1,17 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { buildBookingMail } from './buildBookingMail.js';
 import { getAvailabilityRefs, getBookingRef } from './references.js';
+import { formatMailTime } from '../mail/formatMailTime.js';
 import { addMail } from '../mail/outbox.js';
 import { addNotification } from '../notifications/addNotification.js';
 
+const PROVIDER_MAIL_SUBJECTS = {
+  booking_made: 'New booking',
+  booking_requested: 'A request waits for your answer',
+  booking_cancelled: 'A booking is cancelled',
+};
+
+/** A provider also gets a mail, since a request expires whether or not they open the app. */
 export function addBookingNotification(context, transaction, { booking, recipientId, type }) {
   const actorId = recipientId === booking.customerId ? booking.providerId : booking.customerId;
   addNotification(context, transaction, {
@@ -12,6 +20,16 @@ export function addBookingNotification(context, transaction, { booking, recipien
     actorId,
     values: { bookingId: booking.id, title: booking.title },
   });
+  if (recipientId === booking.providerId && type in PROVIDER_MAIL_SUBJECTS) {
+    addMail(context, transaction, {
+      recipientId,
+      subject: `${PROVIDER_MAIL_SUBJECTS[type]}: ${booking.title}`,
+      paragraphs: [
+        formatMailTime(booking.start, booking.timeZone),
+        'See it in Rambla, under Profile and Calendars.',
+      ],
+    });
+  }
 }
 
 export function releaseInterval(db, transaction, booking) {

@@ -3,7 +3,7 @@
  *
  * - `memberIds` can read it. `participantIds` are the two users of a direct one.
  * - `state` is open, requested (one message, with the id `request.messageId`) or closed.
- * - `activeAt` is absent until the first message or a match, which keeps it out of the chat lists.
+ * - `activeAt` of a direct one is absent until the first message or a match, which keeps it out of the chat lists.
  */
 export function buildConversation({ kind, participantIds = [] }) {
   return {
@@ -16,4 +16,8 @@ export function buildConversation({ kind, participantIds = [] }) {
     messageCount: 0,
     lastMessage: null,
   };
+}
+
+export function buildGroupConversation(now) {
+  return { ...buildConversation({ kind: 'group' }), activeAt: now };
 }

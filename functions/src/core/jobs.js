@@ -32,6 +32,7 @@ export function processEachRecord(context, query, processRecord) {
 export function processDueRecords(context, { collectionName, retryDelayMs }, processRecord) {
   const { db, now } = context;
   const collectionRef = db.collection(collectionName);
+  const startTime = Date.now();
 
   async function processDueRecord(_context, { id }) {
     const claimedRecord = await db.runTransaction(async (transaction) => {
@@ -39,7 +40,8 @@ export function processDueRecords(context, { collectionName, retryDelayMs }, pro
       if (!record?.dueAt || record.dueAt > now) {
         return null;
       }
-      transaction.update(collectionRef.doc(id), { dueAt: addMilliseconds(now, retryDelayMs) });
+      const elapsedMs = Date.now() - startTime;
+      transaction.update(collectionRef.doc(id), { dueAt: addMilliseconds(now, elapsedMs + retryDelayMs) });
       return record;
     });
     if (claimedRecord) {

@@ -1,4 +1,4 @@
-import { completeDeliverySchema, failDeliverySchema, orderIdSchema } from '@rambla/domain';
+import { completeDeliverySchema, failDeliverySchema, HOUR_MS, orderIdSchema } from '@rambla/domain';
 import {
   acceptDelivery,
   completeDelivery,
@@ -11,7 +11,11 @@ import {
 const COURIER_ACTION = { callers: ['member'], role: 'courier', schema: orderIdSchema };
 
 export const deliveryActions = {
-  acceptDelivery: { ...COURIER_ACTION, handler: acceptDelivery },
+  acceptDelivery: {
+    ...COURIER_ACTION,
+    rateLimit: { maxCount: 20, windowMs: HOUR_MS },
+    handler: acceptDelivery,
+  },
   releaseDelivery: { ...COURIER_ACTION, handler: releaseDelivery },
   pickUpDelivery: { ...COURIER_ACTION, handler: pickUpDelivery },
   completeDelivery: { ...COURIER_ACTION, schema: completeDeliverySchema, handler: completeDelivery },

@@ -1,4 +1,4 @@
-import { DomainError, HOUR_MS, OPEN_ORDER_STATUSES } from '@rambla/domain';
+import { DomainError, hasBlockBetween, HOUR_MS, OPEN_ORDER_STATUSES } from '@rambla/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getAccountRef } from '../account/references.js';
 import { assertOwner } from '../core/assertOwner.js';
@@ -22,10 +22,13 @@ async function runDeliveryStep({ db, userId }, { orderId, callerField, expectedS
   });
 }
 
+/** Accepting reveals the buyer's address, so a block between the two closes the job to the courier. */
 export async function acceptDelivery(context, { orderId }) {
+  const account = await getRequiredDocument(context.db, getAccountRef(context.db, context.userId));
+
   await context.db.runTransaction(async (transaction) => {
     const order = await getRequiredDocument(transaction, getOrderRef(context.db, orderId));
-    if (order.deliveryStatus !== 'open') {
+    if (order.deliveryStatus !== 'open' || hasBlockBetween(account, order.buyerId)) {
       throw new DomainError('delivery_not_open');
     }
     writeDeliveryState(context, transaction, orderId, { status: 'accepted', courierId: context.userId });

@@ -1,7 +1,7 @@
-import { DomainError } from '@rambla/domain';
+import { DomainError, hasBlockBetween } from '@rambla/domain';
 import { difference, uniq } from 'es-toolkit/array';
 import { getEventRef } from './references.js';
-import { getUserRef } from '../account/references.js';
+import { getAccountRef, getUserRef } from '../account/references.js';
 import { grantRole } from '../account/roles.js';
 import { assertOwner } from '../core/assertOwner.js';
 import { getRequiredDocument } from '../core/documents.js';
@@ -38,19 +38,24 @@ export function publishEvent(context, { eventId }) {
 
 /** Stops sales and admission at once. syncEventTickets then refunds the tickets. */
 export function cancelEvent(context, { eventId }) {
-  return changeOwnEvent(context, eventId, (_transaction, event) => ({
-    isCancelled: true,
-    revision: event.revision + 1,
-    dueAt: context.now,
-  }));
+  return changeOwnEvent(context, eventId, (_transaction, event) => {
+    if (event.endsAt <= context.now) {
+      throw new DomainError('event_ended');
+    }
+    return { isCancelled: true, revision: event.revision + 1, dueAt: context.now };
+  });
 }
 
-export function setDoorStaff(context, { eventId, staffIds }) {
-  const { db } = context;
+export async function setDoorStaff(context, { eventId, staffIds }) {
+  const { db, userId } = context;
+  const account = await getRequiredDocument(db, getAccountRef(db, userId));
 
   return changeOwnEvent(context, eventId, async (transaction, event) => {
     for (const staffId of difference(uniq(staffIds), event.staffIds)) {
-      await getRequiredDocument(db, getUserRef(db, staffId));
+      const { status } = await getRequiredDocument(db, getUserRef(db, staffId));
+      if (status !== 'active' || hasBlockBetween(account, staffId)) {
+        throw new DomainError('user_unavailable');
+      }
       grantRole(db, transaction, { userId: staffId, role: 'door_staff' });
       addEventNotification(context, transaction, { event, recipientId: staffId, type: 'door_staff_added' });
     }

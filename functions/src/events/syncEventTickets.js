@@ -1,4 +1,4 @@
-import { listSearchPrefixes, MINUTE_MS } from '@rambla/domain';
+import { canSellerChange, listSearchPrefixes, MINUTE_MS } from '@rambla/domain';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { addEventNotification } from './organiserTools.js';
@@ -8,6 +8,7 @@ import { forEachDocument, getRequiredDocument, listDocuments, writeInBatches } f
 import { processDueRecords } from '../core/jobs.js';
 import { formatMailTime } from '../mail/formatMailTime.js';
 import { addMail } from '../mail/outbox.js';
+import { refundOrder } from '../market/orderChanges.js';
 import { getPaymentRef } from '../payments/references.js';
 import { runRefundingTransaction } from '../payments/refunds.js';
 
@@ -32,6 +33,9 @@ async function syncEvent(context, event) {
   for (const paymentId of outdatedPaymentIds) {
     await syncPurchase(context, { eventId: event.id, paymentId });
   }
+  if (event.isCancelled) {
+    await refundEventOrders(context, event);
+  }
 
   await db.runTransaction(async (transaction) => {
     const { revision } = await getRequiredDocument(transaction, getEventRef(db, event.id));
@@ -39,6 +43,14 @@ async function syncEvent(context, event) {
       transaction.update(getEventRef(db, event.id), { dueAt: null });
     }
   });
+}
+
+function refundEventOrders(context, { id: eventId, organiserId }) {
+  return forEachDocument(
+    context.db.collection('orders').where('eventIds', 'array-contains', eventId),
+    (order) =>
+      canSellerChange(order) && refundOrder({ ...context, userId: organiserId }, { orderId: order.id }),
+  );
 }
 
 function syncPurchase(context, { eventId, paymentId }) {

@@ -7,6 +7,7 @@ import {
 } from '@rambla/domain';
 import { range, sumBy } from 'es-toolkit/math';
 import { FieldValue } from 'firebase-admin/firestore';
+import { addEventNotification } from './organiserTools.js';
 import { getEventRef, getTicketTypesRef } from './references.js';
 import { buildEventCopy } from './syncEventTickets.js';
 import { getUserRef } from '../account/references.js';
@@ -60,6 +61,7 @@ async function issueTickets(context, transaction, payment) {
   if (event.isCancelled) {
     releaseTickets(context, transaction, payment);
     recordRefund(context, transaction, { payment, payees: payment.payees });
+    addEventNotification(context, transaction, { event, recipientId: holder.id, type: 'event_cancelled' });
     return;
   }
 

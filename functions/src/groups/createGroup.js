@@ -1,7 +1,7 @@
 import { DomainError, MAX_GROUP_DEPTH } from '@rambla/domain';
 import { assignHost, loadMembership, writeMembership } from './memberships.js';
 import { getGroupRef } from './references.js';
-import { buildConversation } from '../chat/buildConversation.js';
+import { buildGroupConversation } from '../chat/buildConversation.js';
 import { getConversationRef } from '../chat/references.js';
 import { getDocument, getRequiredDocument } from '../core/documents.js';
 import { getPlaceRef } from '../places/references.js';
@@ -31,10 +31,10 @@ export async function createGroup(context, { groupId, placeId, parentId, name, d
       memberCount: null,
       createdAt: now,
     };
-    const group = { ...fields, id: groupRef.id, memberIds: [] };
+    const group = { ...fields, id: groupRef.id, memberIds: [], messageCount: 0 };
 
     transaction.create(groupRef, fields);
-    transaction.create(getConversationRef(db, group.id), buildConversation({ kind: 'group' }));
+    transaction.create(getConversationRef(db, group.id), buildGroupConversation(now));
     writeMembership(context, transaction, { group, userId, state: 'member' });
     assignHost(context, transaction, { group, hostId: userId });
   });

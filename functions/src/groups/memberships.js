@@ -2,18 +2,18 @@ import { DomainError, MAX_GROUP_MEMBER_COUNT } from '@rambla/domain';
 import { union, without } from 'es-toolkit/array';
 import { getGroupRef, getMembershipsRef } from './references.js';
 import { grantRole } from '../account/roles.js';
-import { getConversationRef } from '../chat/references.js';
+import { getChatStateRef, getConversationRef } from '../chat/references.js';
 import { getDocument, getRequiredDocument } from '../core/documents.js';
 import { addNotification } from '../notifications/addNotification.js';
 
 /** Reads a group, with the `memberIds` of its conversation, and the membership of `userId` in it or null. */
 export async function loadMembership(db, transaction, { groupId, userId }) {
-  const [group, { memberIds }, membership] = await Promise.all([
+  const [group, { memberIds, messageCount }, membership] = await Promise.all([
     getRequiredDocument(transaction, getGroupRef(db, groupId)),
     getRequiredDocument(transaction, getConversationRef(db, groupId)),
     getDocument(transaction, getMembershipsRef(db, groupId).doc(userId)),
   ]);
-  return { group: { ...group, memberIds }, membership };
+  return { group: { ...group, memberIds, messageCount }, membership };
 }
 
 /**
@@ -40,6 +40,14 @@ export function writeMembership({ db, now }, transaction, { group, userId, state
     transaction.delete(membershipRef);
   }
   transaction.update(getConversationRef(db, group.id), { memberIds });
+  if (state === 'member' && group.messageCount > 0) {
+    // What was written before a member joined is not unread.
+    transaction.set(
+      getChatStateRef(db, userId),
+      { readCounts: { [group.id]: group.messageCount } },
+      { merge: true },
+    );
+  }
   if (group.privacy === 'public') {
     transaction.update(getGroupRef(db, group.id), { memberCount: memberIds.length });
   }

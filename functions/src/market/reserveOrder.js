@@ -4,12 +4,14 @@ import {
   DomainError,
   getDistanceMeters,
   HANDOVER_CODE_LENGTH,
+  isEventOnSale,
 } from '@rambla/domain';
 import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { getDestinationRef, getHandoverRef, getProductRef } from './references.js';
 import { generateDigitCode } from '../core/crypto.js';
 import { getDocuments, getRequiredDocument } from '../core/documents.js';
+import { getEventRef } from '../events/references.js';
 import { assertPayeeActive } from '../payments/assertPayeeActive.js';
 import { getPlaceRef } from '../places/references.js';
 
@@ -39,6 +41,17 @@ function assertPurchasable({ product, qty }, { placeId, sellerId, delivery }) {
   }
 }
 
+async function assertEventsOnSale({ db, now }, transaction, eventProducts) {
+  const events = await getDocuments(
+    transaction,
+    eventProducts.map(({ eventId }) => getEventRef(db, eventId)),
+  );
+  const closedProduct = eventProducts.find((_product, index) => !isEventOnSale(events[index], now));
+  if (closedProduct) {
+    throw new DomainError('product_unavailable', { title: closedProduct.title });
+  }
+}
+
 async function createCourierDocuments(db, transaction, { orderId, placeId, destination }) {
   const place = await getRequiredDocument(db, getPlaceRef(db, placeId));
   if (getDistanceMeters(place, destination.point) > DELIVERY_RADIUS_METERS) {
@@ -62,7 +75,11 @@ export async function reserveOrder({ db, userId, now }, transaction, input, paym
   const lines = mergedLines.map(({ qty }, index) => ({ product: products[index], qty }));
   const { sellerId, currency } = products[0] ?? {};
   lines.forEach((line) => assertPurchasable(line, { placeId, sellerId, delivery }));
-  await assertPayeeActive(db, sellerId);
+  const eventProducts = products.filter(({ eventId }) => eventId);
+  await Promise.all([
+    assertPayeeActive(db, sellerId),
+    assertEventsOnSale({ db, now }, transaction, eventProducts),
+  ]);
 
   const orderRef = db.collection('orders').doc();
   const number = ((counter?.number ?? 0) % MAX_ORDER_NUMBER) + 1;
@@ -78,6 +95,7 @@ export async function reserveOrder({ db, userId, now }, transaction, input, paym
     buyerId: userId,
     sellerId,
     placeId,
+    eventIds: eventProducts.map(({ eventId }) => eventId),
     number,
     status: 'pending_payment',
     items: lines.map(({ product, qty }) => ({

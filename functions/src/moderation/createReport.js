@@ -7,7 +7,7 @@ import { getDocument } from '../core/documents.js';
 import { addNotification } from '../notifications/addNotification.js';
 import { getPostRef } from '../timeline/references.js';
 
-// `reporterIds` is never cleared, so a user counts once for a target, also after a review.
+// A user counts once among `reporterIds`. A review clears them, except for a post, which they could hide again.
 const NO_REPORTS = { reporterIds: [], openCount: 0, reasons: [] };
 
 export async function createReport(context, { targetType, targetId, reason }) {

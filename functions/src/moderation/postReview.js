@@ -19,6 +19,7 @@ export async function listPostsToReview(context, { placeId }) {
       .where('placeId', '==', placeId)
       .where('hidden', '==', true)
       .where('createdAt', '>', startTime)
+      .orderBy('createdAt')
       .limit(QUEUE_LIMIT),
   );
   return posts

@@ -46,6 +46,7 @@ export async function resolveReport(context, { reportId, decision }) {
       status: 'resolved',
       decision,
       resolvedBy: userId,
+      ...(targetType !== 'post' && { reporterIds: [] }),
       openCount: 0,
       reasons: [],
       text: '',

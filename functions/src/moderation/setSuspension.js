@@ -1,4 +1,5 @@
 import { DomainError } from '@rambla/domain';
+import { getSuspensionRef } from './settleSuspensions.js';
 import { getUserRef } from '../account/references.js';
 import { endCheckIn } from '../checkIns/endCheckIn.js';
 import { getRequiredDocument } from '../core/documents.js';
@@ -14,6 +15,12 @@ export async function setSuspension(context, { otherUserId, isSuspended }) {
       throw new DomainError('forbidden');
     }
     transaction.update(userRef, { status: isSuspended ? 'suspended' : 'active' });
+    const suspensionRef = getSuspensionRef(context.db, otherUserId);
+    if (isSuspended) {
+      transaction.set(suspensionRef, { dueAt: context.now });
+    } else {
+      transaction.delete(suspensionRef);
+    }
   });
 
   const otherUserContext = { ...context, userId: otherUserId };

@@ -8,7 +8,8 @@ import { runAndLogFailure } from '../core/jobs.js';
 //
 // - `name` and `getLockKey(input)`.
 // - `reserveInventory(context, transaction, input, paymentId)`: takes the inventory, creates the purchase, and
-//   returns `{ purchaseId, currency, payees, details? }`. The total is the sum of the payees' `amountCents`.
+//   returns `{ purchaseId, currency, payees, totalCents?, details? }`. The charge is the sum of the payees'
+//   `amountCents`; `totalCents` is the price that the buyer agrees to, if that differs.
 // - `confirmPurchase(context, transaction, payment)` and `releaseInventory(context, transaction, payment)`.
 
 const FIRST_RECONCILIATION_DELAY_MS = 30 * SECOND_MS;
@@ -43,8 +44,9 @@ function reservePurchase(context, purchaseKind, input) {
 
     const reservation = await purchaseKind.reserveInventory(context, transaction, input, paymentRef.id);
     const amountCents = sumBy(reservation.payees, (payee) => payee.amountCents);
-    if (amountCents !== input.expectedTotalCents) {
-      throw new DomainError('price_changed', { totalCents: amountCents, currency: reservation.currency });
+    const { totalCents = amountCents, currency } = reservation;
+    if (totalCents !== input.expectedTotalCents) {
+      throw new DomainError('price_changed', { totalCents, currency });
     }
     if (amountCents > 0 && (!paymentGateway || !input.paymentToken)) {
       throw new DomainError('payments_unavailable');

@@ -8,6 +8,7 @@ import { getRequiredDocument } from '../core/documents.js';
 import { processDueRecords } from '../core/jobs.js';
 import { ticketPurchase } from '../events/ticketPurchase.js';
 import { orderPurchase } from '../market/orderPurchase.js';
+import { addNotification } from '../notifications/addNotification.js';
 
 const PURCHASE_KINDS = keyBy([orderPurchase, bookingPurchase, ticketPurchase], (kind) => kind.name);
 
@@ -37,14 +38,12 @@ async function reconcilePayment(context, payment) {
   const status = await getChargeStatus(context, payment);
   const ageMs = now - payment.createdAt;
   const nextCheckAt = addMilliseconds(now, LATE_CHARGE_INTERVAL_MS);
-  const settle = (outcome) =>
-    settlePayment(context, PURCHASE_KINDS[payment.kind], { paymentId: payment.id, ...outcome });
 
   if (payment.status === 'pending') {
     if (status !== 'pending') {
-      await settle({ status });
+      await settleAndNotify(context, payment, { status });
     } else if (ageMs >= CHARGE_TIMEOUT_MS) {
-      await settle({ status: 'declined', dueAt: nextCheckAt });
+      await settleAndNotify(context, payment, { status: 'declined', dueAt: nextCheckAt });
     }
     return;
   }
@@ -55,6 +54,19 @@ async function reconcilePayment(context, payment) {
   }
   const isStillUnknown = status === 'pending' && ageMs < LATE_CHARGE_WINDOW_MS;
   await getPaymentRef(db, payment.id).update({ dueAt: isStillUnknown ? nextCheckAt : null });
+}
+
+/** The buyer may have left the checkout by now, and a declined purchase leaves no record that they would see. */
+async function settleAndNotify(context, { id: paymentId, kind, userId, amountCents, currency }, outcome) {
+  if ((await settlePayment(context, PURCHASE_KINDS[kind], { paymentId, ...outcome })) === 'declined') {
+    const batch = context.db.batch();
+    addNotification(context, batch, {
+      recipientId: userId,
+      type: 'payment_declined',
+      values: { amountCents, currency },
+    });
+    await batch.commit();
+  }
 }
 
 function refundLateCharge(context, paymentId) {

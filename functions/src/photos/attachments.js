@@ -39,3 +39,10 @@ export async function replacePhotos({ db, userId, now }, transaction, { previous
   addedUrls.forEach((photoUrl) => attachPhoto(db, transaction, photoUrl));
   removedUrls.forEach((photoUrl) => deletePhoto(db, transaction, parsePhotoId(photoUrl)));
 }
+
+/** One commit for each photo: deleted documents count towards a commit's limit of 10 MiB. */
+export function erasePhoto({ db }, { id }) {
+  const batch = db.batch();
+  deletePhoto(db, batch, id);
+  return batch.commit();
+}

@@ -1,7 +1,7 @@
-import { deletePhoto } from './attachments.js';
-import { writeInBatches } from '../core/documents.js';
+import { erasePhoto } from './attachments.js';
+import { processEachRecord } from '../core/jobs.js';
 
-export function deleteExpiredUploads({ db, now }) {
-  const expiredUploads = db.collection('photos').where('expiresAt', '<=', now);
-  return writeInBatches(expiredUploads, (batch, snapshot) => deletePhoto(db, batch, snapshot.id));
+export function deleteExpiredUploads(context) {
+  const { db, now } = context;
+  return processEachRecord(context, db.collection('photos').where('expiresAt', '<=', now), erasePhoto);
 }

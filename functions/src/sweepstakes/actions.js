@@ -6,15 +6,17 @@ import {
   saveSweepstakeSchema,
   sweepstakeIdSchema,
 } from '@rambla/domain';
-import { createChest, refreshChest, tapChest } from './chests.js';
+import { createChest, deleteChest, refreshChest, tapChest } from './chests.js';
 import { redeemPrize } from './redeemPrize.js';
-import { countSweepstakeEntries, enterSweepstake, saveSweepstake } from './sweepstakes.js';
+import { countSweepstakeEntries, deleteSweepstake, enterSweepstake, saveSweepstake } from './sweepstakes.js';
 
 export const giveawayActions = {
   createChest: { callers: ['member'], role: 'operator', schema: createChestSchema, handler: createChest },
+  deleteChest: { callers: ['member'], role: 'operator', schema: chestIdSchema, handler: deleteChest },
   tapChest: { callers: ['member'], schema: chestIdSchema, handler: tapChest },
   refreshChest: { callers: ['member', 'display'], schema: chestIdSchema, handler: refreshChest },
   saveSweepstake: { callers: ['member'], schema: saveSweepstakeSchema, handler: saveSweepstake },
+  deleteSweepstake: { callers: ['member'], schema: sweepstakeIdSchema, handler: deleteSweepstake },
   enterSweepstake: { callers: ['member'], schema: sweepstakeIdSchema, handler: enterSweepstake },
   countSweepstakeEntries: {
     callers: ['member'],

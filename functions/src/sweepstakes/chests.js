@@ -1,8 +1,21 @@
 import { addMilliseconds, DomainError, getChestPhase, MINUTE_MS } from '@rambla/domain';
-import { addEntry, drawDueGiveaways, drawGiveaway, getEntriesRef, getGiveawayRef } from './giveaways.js';
+import {
+  addEntry,
+  deleteGiveaway,
+  drawDueGiveaways,
+  drawGiveaway,
+  getEntriesRef,
+  getGiveawayRef,
+} from './giveaways.js';
 import { getAccountRef, getUserRef } from '../account/references.js';
 import { getRequiredCheckIn } from '../checkIns/getRequiredCheckIn.js';
-import { countDocuments, getDocument, getDocuments, getRequiredDocument } from '../core/documents.js';
+import {
+  countDocuments,
+  getDocument,
+  getDocuments,
+  getRequiredDocument,
+  listDocuments,
+} from '../core/documents.js';
 import { getDisplayRef, getOperatedDisplay } from '../displays/operators.js';
 
 const CHEST = {
@@ -13,15 +26,15 @@ const CHEST = {
   getInterimStatus: getChestPhase,
 
   /** The chest is public, so it names only a winner who has opted in to displays. The prize holds the `winnerId`. */
-  async buildResult({ db }, winnerId) {
-    if (!winnerId) {
+  async buildResult({ db }, winningEntry) {
+    if (!winningEntry) {
       return { hasWinner: false, winner: null };
     }
     const [{ displayName, photoUrl }, account] = await getDocuments(db, [
-      getUserRef(db, winnerId),
-      getAccountRef(db, winnerId),
+      getUserRef(db, winningEntry.userId),
+      getAccountRef(db, winningEntry.userId),
     ]);
-    const isShown = account?.showOnDisplay && !account.lastCheckIn?.isPrivate;
+    const isShown = account?.showOnDisplay && !winningEntry.isPrivate;
     return { hasWinner: true, winner: isShown ? { displayName, photoUrl } : null };
   },
 };
@@ -47,11 +60,25 @@ export async function createChest(context, { chestId, displayId, prize, isInPers
     dueAt: opensAt,
   };
 
+  const laterChestsQuery = chestRef.parent
+    .where('placeId', '==', placeId)
+    .where('closesAt', '>', opensAt)
+    .orderBy('closesAt', 'desc');
+
   await db.runTransaction(async (transaction) => {
-    if (!(await getDocument(transaction, chestRef))) {
-      transaction.create(chestRef, { ...chest, status: getChestPhase(chest, now) });
+    if (await getDocument(transaction, chestRef)) {
+      return;
     }
+    const laterChests = await listDocuments(laterChestsQuery, transaction);
+    if (laterChests.some((other) => other.status !== CHEST.drawnStatus && other.opensAt < closesAt)) {
+      throw new DomainError('chest_overlaps');
+    }
+    transaction.create(chestRef, { ...chest, status: getChestPhase(chest, now) });
   });
+}
+
+export function deleteChest(context, { chestId }) {
+  return deleteGiveaway(context, CHEST, chestId);
 }
 
 export async function tapChest(context, { chestId }) {
@@ -63,6 +90,7 @@ export async function tapChest(context, { chestId }) {
   }
   await addEntry(context, CHEST, {
     giveawayId: chestId,
+    fields: { isPrivate: checkIn.isPrivate },
     isOpen: (giveaway) => getChestPhase(giveaway, now) === 'open',
   });
 }

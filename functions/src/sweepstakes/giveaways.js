@@ -1,12 +1,14 @@
 import { CLAIM_CODE_LENGTH, DomainError, getPrizeId } from '@rambla/domain';
+import { assertOwner } from '../core/assertOwner.js';
 import { generateBase32Code } from '../core/crypto.js';
-import { getDocuments, getRequiredDocument, listDocuments } from '../core/documents.js';
+import { getDocument, getDocuments, getRequiredDocument, listDocuments } from '../core/documents.js';
 import { processEachRecord } from '../core/jobs.js';
 import { addMail } from '../mail/outbox.js';
 import { addNotification } from '../notifications/addNotification.js';
+import { replacePhotos } from '../photos/attachments.js';
 
 // What chests and sweepstakes share. A `kind` supplies `name`, `collectionName`, `drawnStatus`,
-// `getDrawTime(giveaway)`, `getInterimStatus(giveaway, now)` and `buildResult(context, winnerId)`.
+// `getDrawTime(giveaway)`, `getInterimStatus(giveaway, now)` and `buildResult(context, winningEntry)`.
 
 export function getGiveawayRef(db, kind, giveawayId) {
   return db.collection(kind.collectionName).doc(giveawayId);
@@ -17,7 +19,7 @@ export function getEntriesRef(db, kind, giveawayId) {
 }
 
 /** Adds the caller's one entry if `isOpen(giveaway)`. Reading the giveaway in the transaction keeps entries out of a draw. */
-export async function addEntry({ db, userId, now }, kind, { giveawayId, isOpen }) {
+export async function addEntry({ db, userId, now }, kind, { giveawayId, isOpen, fields }) {
   const entryRef = getEntriesRef(db, kind, giveawayId).doc(userId);
 
   await db.runTransaction(async (transaction) => {
@@ -34,7 +36,26 @@ export async function addEntry({ db, userId, now }, kind, { giveawayId, isOpen }
     if (entry) {
       throw new DomainError('already_entered');
     }
-    transaction.create(entryRef, { userId, createdAt: now });
+    transaction.create(entryRef, { ...fields, userId, createdAt: now });
+  });
+}
+
+/** Returns the caller's giveaway, or null if it does not exist. It throws once an entry or the draw has fixed its terms. */
+export async function loadChangeableGiveaway({ db, userId }, transaction, { kind, giveawayId }) {
+  const giveaway = await getDocument(transaction, getGiveawayRef(db, kind, giveawayId));
+  assertOwner(userId, giveaway?.creatorId ?? userId);
+  const [entry] = await listDocuments(getEntriesRef(db, kind, giveawayId).limit(1), transaction);
+  if (entry || giveaway?.status === kind.drawnStatus) {
+    throw new DomainError('terms_fixed');
+  }
+  return giveaway;
+}
+
+export function deleteGiveaway(context, kind, giveawayId) {
+  return context.db.runTransaction(async (transaction) => {
+    const giveaway = await loadChangeableGiveaway(context, transaction, { kind, giveawayId });
+    await replacePhotos(context, transaction, { previousUrls: [giveaway?.photoUrl], nextUrls: [] });
+    transaction.delete(getGiveawayRef(context.db, kind, giveawayId));
   });
 }
 
@@ -55,15 +76,15 @@ export async function drawGiveaway(context, kind, giveawayId) {
       });
       return;
     }
-    const winnerId = await pickWinnerId(context, transaction, getEntriesRef(db, kind, giveawayId));
+    const entry = await pickEntry(context, transaction, getEntriesRef(db, kind, giveawayId));
     transaction.update(giveawayRef, {
       status: kind.drawnStatus,
       dueAt: null,
       drawnAt: now,
-      ...(await kind.buildResult(context, winnerId)),
+      ...(await kind.buildResult(context, entry)),
     });
-    if (winnerId) {
-      awardPrize(context, transaction, { kind, giveaway, winnerId });
+    if (entry) {
+      awardPrize(context, transaction, { kind, giveaway, winnerId: entry.userId });
     }
   });
 }
@@ -74,13 +95,13 @@ export function drawDueGiveaways(context, kind) {
   return processEachRecord(context, dueQuery, drawDueGiveaway);
 }
 
-async function pickWinnerId({ randomInt }, transaction, entriesRef) {
+async function pickEntry({ randomInt }, transaction, entriesRef) {
   const entryCount = (await transaction.get(entriesRef.count())).data().count;
   if (entryCount === 0) {
     return null;
   }
   const [entry] = await listDocuments(entriesRef.offset(randomInt(entryCount)).limit(1), transaction);
-  return entry.userId;
+  return entry;
 }
 
 function awardPrize(context, transaction, { kind, giveaway: { id, placeId, prize, sponsor }, winnerId }) {

@@ -1,7 +1,13 @@
 import { DomainError, GLOBAL_REGION_KEY } from '@rambla/domain';
-import { addEntry, drawDueGiveaways, getEntriesRef, getGiveawayRef } from './giveaways.js';
-import { assertOwner } from '../core/assertOwner.js';
-import { countDocuments, getDocument, listDocuments } from '../core/documents.js';
+import {
+  addEntry,
+  deleteGiveaway,
+  drawDueGiveaways,
+  getEntriesRef,
+  getGiveawayRef,
+  loadChangeableGiveaway,
+} from './giveaways.js';
+import { countDocuments } from '../core/documents.js';
 import { getOperatedPlace } from '../displays/operators.js';
 import { replacePhotos } from '../photos/attachments.js';
 
@@ -11,7 +17,7 @@ const SWEEPSTAKE = {
   drawnStatus: 'drawn',
   getDrawTime: ({ drawAt }) => drawAt,
   getInterimStatus: ({ entryDeadline }, now) => (now < entryDeadline ? 'open' : 'closed'),
-  buildResult: (_context, winnerId) => ({ winnerId }),
+  buildResult: (_context, winningEntry) => ({ winnerId: winningEntry?.userId ?? null }),
 };
 
 /** Returns `{ regionKey, timeZone }` if the caller runs the giveaways of `placeId`: its operator, or an admin for null. */
@@ -36,12 +42,10 @@ export async function saveSweepstake(context, { sweepstakeId, ...terms }) {
   const sweepstakeRef = getGiveawayRef(db, SWEEPSTAKE, sweepstakeId);
 
   await db.runTransaction(async (transaction) => {
-    const sweepstake = await getDocument(transaction, sweepstakeRef);
-    assertOwner(userId, sweepstake?.creatorId ?? userId);
-    const [entry] = await listDocuments(getEntriesRef(db, SWEEPSTAKE, sweepstakeId).limit(1), transaction);
-    if (entry || sweepstake?.status === 'drawn') {
-      throw new DomainError('terms_fixed');
-    }
+    const sweepstake = await loadChangeableGiveaway(context, transaction, {
+      kind: SWEEPSTAKE,
+      giveawayId: sweepstakeId,
+    });
     await replacePhotos(context, transaction, {
       previousUrls: [sweepstake?.photoUrl],
       nextUrls: [terms.photoUrl],
@@ -57,6 +61,10 @@ export async function saveSweepstake(context, { sweepstakeId, ...terms }) {
       dueAt: entryDeadline,
     });
   });
+}
+
+export function deleteSweepstake(context, { sweepstakeId }) {
+  return deleteGiveaway(context, SWEEPSTAKE, sweepstakeId);
 }
 
 export function enterSweepstake(context, { sweepstakeId }) {
