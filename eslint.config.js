@@ -50,7 +50,7 @@ export default defineConfig([
     files: ['*.js', 'functions/index.js', '{functions/src,dev,bench,scripts,__tests__}/**/*.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['__tests__/**/*.js'], languageOptions: { globals: globals.jest } },
+  { files: ['__tests__/**/*.js', 'bench/screens/*.js'], languageOptions: { globals: globals.jest } },
   {
     files: ['src/**/*.js', 'functions/domain/**/*.js'],
     rules: {

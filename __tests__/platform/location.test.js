@@ -5,6 +5,7 @@ jest.mock('expo-location', () => ({
   Accuracy: {},
   getForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
 }));
 jest.useFakeTimers();
 
@@ -22,6 +23,14 @@ test('a fix gives the position with its accuracy', async () => {
   Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 1, longitude: 2, accuracy: 30 } });
 
   expect(await deviceLocation.getPosition()).toEqual({ lat: 1, lng: 2, accuracyMeters: 30 });
+});
+
+test('a recent fix is used without waiting for a new one', async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValueOnce({
+    coords: { latitude: 3, longitude: 4, accuracy: 20 },
+  });
+
+  expect(await deviceLocation.getPosition()).toEqual({ lat: 3, lng: 4, accuracyMeters: 20 });
 });
 
 test('there is no position while location services are off', async () => {

@@ -1,5 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { createAuthUser, createUser } from '../support/factories/account.js';
+import { where } from 'firebase/firestore';
+import { createAuthUser, createUser, createUserWithRole } from '../support/factories/account.js';
 import { getDocumentAs, listDocumentsAs, writeDocumentAs } from '../support/rules.js';
 import { db } from '../support/server.js';
 
@@ -77,4 +78,22 @@ describe.each(['signInCodes', 'rateLimits', 'photos', 'photos/any/photoFiles', '
   test('no client writes it', async () => {
     await assertFails(writeDocumentAs(owner, `${path}/any`, { ownerId: owner.id }));
   });
+});
+
+describe('the suspended users', () => {
+  const listSuspendedUsers = (user) => listDocumentsAs(user, 'users', where('status', '==', 'suspended'));
+
+  test('are listed for an admin', async () => {
+    await assertSucceeds(listSuspendedUsers(await createUserWithRole('admin')));
+  });
+
+  test('are not listed for a member', async () => {
+    await assertFails(listSuspendedUsers(await createUser()));
+  });
+});
+
+test('chests cannot be searched for a winner', async () => {
+  await assertFails(
+    listDocumentsAs(await createUser(), 'chests', where('winner.displayName', '==', 'Ana Souza')),
+  );
 });

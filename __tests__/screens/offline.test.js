@@ -38,6 +38,7 @@ test('the banner shows when the database is unreachable on a working network', a
 
 test('a list that needs a connection loads when the network returns', async () => {
   await restartApp({ isOffline: true });
+  await pressButton('Search places or addresses');
   await pressButton('Terraza Sur');
   await selectTab('People');
   await screen.findByText('This needs a connection');

@@ -1,10 +1,8 @@
-import { db } from './server.js';
-
 /** Returns a snapshot of every document below `parent`, at any depth. */
-export async function listAllDocuments(parent = db) {
+export async function listAllDocuments(parent) {
   const snapshots = [];
   for (const collectionRef of await parent.listCollections()) {
-    for (const snapshot of await db.getAll(...(await collectionRef.listDocuments()))) {
+    for (const snapshot of await collectionRef.firestore.getAll(...(await collectionRef.listDocuments()))) {
       snapshots.push(snapshot, ...(await listAllDocuments(snapshot.ref)));
     }
   }

@@ -1,6 +1,8 @@
 import { createDevDependencies } from './dependencies.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
 
+export { runBareTransaction } from './runBareTransaction.js';
+
 export const {
   account,
   auth,

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { browserLocalPersistence } from 'firebase/auth';
 import { DateTimeInput } from './browser/DateTimeInput.js';
 import { imagePicker } from './browser/imagePicker.js';
@@ -32,6 +33,8 @@ export function createDevPlatform() {
     reminders: {
       ...grantedPermission,
       replaceAll: async (reminders) => console.debug('Reminders', reminders),
+      clearAll: noop,
+      subscribeToTaps: noop,
     },
     enterDisplayMode: () => undefined,
     externalApps: {

@@ -1,10 +1,12 @@
 import { formatMoney } from '@rambla/domain';
+import { asyncNoop } from 'es-toolkit/function';
 import { requestChoice } from '../../src/store/overlayStore.js';
 import { TEST_CARDS } from '../functions/testCards.js';
 import { PEOPLE } from '../seed/people.js';
 
 const socialSignIn = {
   providerIds: ['google.com', 'apple.com'],
+  revokeAccess: asyncNoop,
 
   /** Offers the seeded test accounts. The Auth emulator accepts unsigned JSON as an ID token. */
   async requestIdToken(providerId) {

@@ -1,19 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePlatform } from '../usePlatform.js';
+import { usePlatform } from './usePlatform.js';
 
-/** The status is read again on return from the background, where the user may have changed it. */
-export function useCameraPermission() {
-  const { cameraPermission } = usePlatform();
-  const { data: permissionStatus, refetch } = useQuery({
-    queryKey: ['cameraPermission'],
-    queryFn: cameraPermission.getPermissionStatus,
+/** The permission of the platform's `adapterName`, read again on return from the background, where it can change. */
+export function usePermission(adapterName) {
+  const adapter = usePlatform()[adapterName];
+  const { data: status, refetch } = useQuery({
+    queryKey: ['permission', adapterName],
+    queryFn: adapter.getPermissionStatus,
     staleTime: 0,
     networkMode: 'always',
   });
 
   async function requestPermission() {
-    await cameraPermission.requestPermission();
+    await adapter.requestPermission();
     await refetch();
   }
-  return { permissionStatus, requestPermission };
+  return { status, requestPermission };
 }

@@ -4,6 +4,7 @@ import { useIncomingLinks } from './useIncomingLinks.js';
 import { useWalletSync } from '../hooks/account/useWalletSync.js';
 import { useUnreadMessageCount } from '../hooks/chat/useConversations.js';
 import { useOutboxRecovery } from '../hooks/chat/useOutbox.js';
+import { useCartSettlement } from '../hooks/market/useCart.js';
 import {
   useNotificationSettings,
   useUnreadNotificationCount,
@@ -29,6 +30,7 @@ export function TabNavigator() {
 
   useIncomingLinks();
   useOutboxRecovery();
+  useCartSettlement();
   useWalletSync();
   useReminderSync();
 

@@ -48,6 +48,7 @@ import { ApplicationsScreen } from '../screens/moderation/ApplicationsScreen.js'
 import { BlockedUsersScreen } from '../screens/moderation/BlockedUsersScreen.js';
 import { PostReviewScreen } from '../screens/moderation/PostReviewScreen.js';
 import { ReportsScreen } from '../screens/moderation/ReportsScreen.js';
+import { SuspendedUsersScreen } from '../screens/moderation/SuspendedUsersScreen.js';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen.js';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen.js';
 import { CreatePlaceScreen } from '../screens/places/CreatePlaceScreen.js';
@@ -135,6 +136,8 @@ const MEMBER_ROUTES = {
 
   DeleteAccount: { component: DeleteAccountScreen },
   Credits: { component: CreditsScreen },
+
+  SuspendedUsers: { component: SuspendedUsersScreen },
 };
 
 /** The stack's routes for each session status. The first of each is its initial route. */

@@ -12,10 +12,13 @@ function convertToCoordinate({ lat, lng }) {
   return { latitude: lat, longitude: lng };
 }
 
-/** The region is a square as wide as the map. Regions work on both map providers; zoom levels do not. */
+// A map zooms out until it holds the whole region, so the region is flatter than any map in the app.
+const REGION_ASPECT_RATIO = 4;
+
+/** The region is as wide as the map. Regions work on both map providers; zoom levels do not. */
 function convertToRegion(camera, mapWidth) {
   const longitudeDelta = mapWidth * getLngDegreesPerPoint(camera.zoom);
-  const latitudeDelta = longitudeDelta * Math.cos(convertToRadians(camera.lat));
+  const latitudeDelta = (longitudeDelta * Math.cos(convertToRadians(camera.lat))) / REGION_ASPECT_RATIO;
   return { ...convertToCoordinate(camera), latitudeDelta, longitudeDelta };
 }
 
@@ -81,9 +84,8 @@ export function MapView({ camera, tileLayers, onPress, onCameraChange, children 
           urlTemplate={layer.urlTemplate}
           tileSize={TILE_IMAGE_SIDE_PIXELS}
           minimumZ={layer.minZoom}
-          maximumNativeZ={layer.maxZoom}
-          // Beyond one level of magnification, the base map is sharper.
-          maximumZ={layer.maxZoom + 1}
+          // Not `maximumNativeZ`: with it, Android's tile provider throws for a zoom below `minimumZ`.
+          maximumZ={layer.maxZoom}
         />
       ))}
       {children}
@@ -91,10 +93,14 @@ export function MapView({ camera, tileLayers, onPress, onCameraChange, children 
   );
 }
 
-/** Draws `children`, a view of `height`, with the fraction `anchorY` of that height on `point`. */
-export function MapMarker({ point, height, anchorY, zIndex, label, onPress, children }) {
+/**
+ * Draws `children`, a view of `height`, with the fraction `anchorY` of that height on `point`.
+ * Android shows a bitmap of the view, which `ref.current.redraw()` renews.
+ */
+export function MapMarker({ ref, point, height, anchorY, zIndex, label, onPress, children }) {
   return (
     <Marker
+      ref={Platform.OS === 'android' ? ref : null}
       coordinate={convertToCoordinate(point)}
       // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
       anchor={{ x: 0.5, y: anchorY }}

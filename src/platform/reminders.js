@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { convertToPermissionStatus } from './permissions.js';
 
@@ -31,17 +32,42 @@ export const reminders = {
     await Notifications.requestPermissionsAsync();
   },
 
-  /** Makes `nextReminders`, each `{ id, time, title, body }` and soonest first, the only scheduled ones. */
+  openSettings,
+
+  /** Calls `onOpen(route)` for each reminder that the user taps, also the one that started the app. */
+  subscribeToTaps(onOpen) {
+    function handleResponse(response) {
+      if (response) {
+        Notifications.clearLastNotificationResponse();
+        onOpen(response.notification.request.content.data.route);
+      }
+    }
+    handleResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+
+  /** Removes the scheduled reminders and the delivered ones. */
+  async clearAll() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
+  /** Makes `nextReminders`, each `{ id, time, title, body, route }` and soonest first, the only scheduled ones. */
   async replaceAll(nextReminders) {
     await createChannel();
     await Notifications.cancelAllScheduledNotificationsAsync();
-    for (const { id, time, title, body } of nextReminders.slice(0, MAX_SCHEDULED_COUNT)) {
+    for (const { id, time, title, body, route } of nextReminders.slice(0, MAX_SCHEDULED_COUNT)) {
       const trigger = {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: time,
         channelId: CHANNEL_ID,
       };
-      await Notifications.scheduleNotificationAsync({ identifier: id, content: { title, body }, trigger });
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, data: { route } },
+        trigger,
+      });
     }
   },
 };

@@ -8,9 +8,11 @@ const CHEST_HISTORY_MS = 5 * MINUTE_MS;
 const SWEEPSTAKE_HISTORY_MS = 7 * DAY_MS;
 
 export const createChest = defineAction('venues', 'createChest');
+export const deleteChest = defineAction('venues', 'deleteChest');
 export const tapChest = defineAction('venues', 'tapChest');
 export const refreshChest = defineAction('venues', 'refreshChest');
 export const saveSweepstake = defineAction('venues', 'saveSweepstake');
+export const deleteSweepstake = defineAction('venues', 'deleteSweepstake');
 export const enterSweepstake = defineAction('venues', 'enterSweepstake');
 export const countSweepstakeEntries = defineAction('venues', 'countSweepstakeEntries');
 export const redeemPrize = defineAction('venues', 'redeemPrize');

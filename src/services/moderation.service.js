@@ -9,6 +9,13 @@ export const reviewPost = defineAction('account', 'reviewPost');
 export const resolveReport = defineAction('account', 'resolveReport');
 export const setSuspension = defineAction('account', 'setSuspension');
 
+export function watchSuspendedUsers({ db }, { rowLimit }, observer) {
+  return watchDocuments(
+    query(collection(db, 'users'), where('status', '==', 'suspended'), limit(rowLimit)),
+    observer,
+  );
+}
+
 export function watchOpenReports({ db }, { rowLimit }, observer) {
   return watchDocuments(
     query(collection(db, 'reports'), where('status', '==', 'open'), orderBy('reportedAt'), limit(rowLimit)),

@@ -8,13 +8,23 @@ export const scanTicket = defineAction('events', 'scanTicket');
 export const listAttendees = defineAction('events', 'listAttendees');
 export const getAdmissions = defineAction('events', 'getAdmissions');
 
-export function watchTicketsEndingAfter({ db }, { userId, time, rowLimit }, observer) {
-  const tickets = query(
-    collection(db, 'tickets'),
-    where('holderId', '==', userId),
-    where('event.endsAt', '>', new Date(time)),
-    orderBy('event.endsAt'),
-    limit(rowLimit),
+function watchOwnTickets(db, { userId, rowLimit, constraints }, observer) {
+  return watchDocuments(
+    query(collection(db, 'tickets'), where('holderId', '==', userId), ...constraints, limit(rowLimit)),
+    observer,
   );
-  return watchDocuments(tickets, observer);
+}
+
+export function watchTicketsEndingAfter({ db }, { time, ...params }, observer) {
+  const constraints = [where('event.endsAt', '>', new Date(time)), orderBy('event.endsAt')];
+  return watchOwnTickets(db, { ...params, constraints }, observer);
+}
+
+export function watchPastTickets({ db }, params, observer) {
+  const constraints = [where('event.endsAt', '<=', new Date()), orderBy('event.endsAt', 'desc')];
+  return watchOwnTickets(db, { ...params, constraints }, observer);
+}
+
+export function watchEventTickets({ db }, { eventId, ...params }, observer) {
+  return watchOwnTickets(db, { ...params, constraints: [where('eventId', '==', eventId)] }, observer);
 }

@@ -90,6 +90,7 @@ export const ERROR_MESSAGES = {
 
   // events
   time_in_past: () => 'That time has already passed. Choose a later one.',
+  event_ended: () => 'This event has ended, so it can no longer be cancelled.',
   event_not_on_sale: () => 'These tickets are not on sale.',
   sold_out: ({ ticketTypeName, remainingCount }) =>
     `${ticketTypeName} ${remainingCount > 0 ? `has only ${remainingCount} left` : 'is sold out'}. You were not charged.`,
@@ -99,6 +100,7 @@ export const ERROR_MESSAGES = {
   // displays and sweepstakes
   pair_code_invalid: () => 'That code is wrong, used or expired. Enter the one on the display now.',
   giveaway_not_open: () => 'This is not open at the moment.',
+  chest_overlaps: () => 'Another chest is open here at that time. Choose a time after it closes.',
   already_entered: () => 'You are already in.',
   own_giveaway: () => 'You cannot take part in your own giveaway.',
   in_person_only: () => 'This chest is only for people who are checked in here in person.',

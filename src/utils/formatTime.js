@@ -1,4 +1,12 @@
-import { DAY_MS, formatDeviceTime, formatInTimeZone, HOUR_MS, MINUTE_MS, SECOND_MS } from '@rambla/domain';
+import {
+  DAY_MS,
+  formatDeviceTime,
+  formatInTimeZone,
+  getUtcOffsetMs,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '@rambla/domain';
 
 export const TIME_FORMAT = 'HH:mm';
 export const DATE_FORMAT = 'ddd D MMM';
@@ -11,7 +19,7 @@ export function getDeviceTimeZone() {
 
 /** Returns "Lisbon time" if the clock of `timeZone` differs from the phone's at `time`, else null. */
 export function getForeignZoneName(time, timeZone) {
-  if (formatInTimeZone(time, timeZone, 'Z') === formatDeviceTime(time, 'Z')) {
+  if (getUtcOffsetMs(time, timeZone) === -new Date(time).getTimezoneOffset() * MINUTE_MS) {
     return null;
   }
   // The zones of the open sea have names such as "Etc/GMT+3", whose sign is inverted.

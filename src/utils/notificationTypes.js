@@ -1,3 +1,5 @@
+import { formatMoney } from '@rambla/domain';
+
 function defineOrderType(icon, predicate) {
   return ({ orderId, orderNumber }) => ({
     icon,
@@ -48,6 +50,11 @@ export const NOTIFICATION_TYPES = {
     icon: 'heart-outline',
     text: `You and ${actorName} are a match.`,
     route: ['Chat', { conversationId }],
+  }),
+  payment_declined: ({ amountCents, currency }) => ({
+    icon: 'card-outline',
+    text: `Your payment of ${formatMoney(amountCents, currency)} did not go through, so nothing was bought.`,
+    route: ['Tabs', { screen: 'Wallet' }, { pop: true }],
   }),
   order_placed: defineOrderType('receipt-outline', 'is paid and waits for you'),
   order_cancelled: defineOrderType('close-circle-outline', 'was cancelled by the buyer'),

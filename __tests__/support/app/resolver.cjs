@@ -1,9 +1,8 @@
 const resolveReactNativeModule = require('@react-native/jest-preset/jest/resolver');
 
 module.exports = function resolveModule(request, options) {
-  // The phone build of Firestore needs XMLHttpRequest; the Node build has the same API over gRPC.
   // uuid and nanoid are dependencies of the server code that the factories run.
-  if (['@firebase/firestore', 'uuid', 'nanoid'].includes(request)) {
+  if (['uuid', 'nanoid'].includes(request)) {
     return resolveReactNativeModule(request, { ...options, conditions: ['node', 'require'] });
   }
   // The sheet's worklets are compiled from its source.

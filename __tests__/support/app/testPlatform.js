@@ -54,7 +54,12 @@ export function createTestPlatform() {
     ),
     QrScanner: (scannerProps) => <View testID="qrScanner" {...scannerProps} />,
     cameraPermission: grantedPermission,
-    reminders: { ...grantedPermission, replaceAll: jest.fn() },
+    reminders: {
+      ...grantedPermission,
+      replaceAll: jest.fn(),
+      clearAll: jest.fn(),
+      subscribeToTaps: jest.fn(),
+    },
     ...serviceStandIns,
   };
 }

@@ -1,32 +1,9 @@
 import { expect, test } from '@playwright/test';
+import { listContrastFaults } from './listContrastFaults.js';
+import { listLayoutFaults } from './listLayoutFaults.js';
 
-/** Runs in the page. Returns a description of each visible element that breaks a rule of the design. */
-function listLayoutFaults() {
-  const CONTROLS = '[role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], input, textarea';
-  const faults = [];
-  for (const element of document.querySelectorAll('#root *')) {
-    const { width, height } = element.getBoundingClientRect();
-    if (!element.checkVisibility() || width === 0) {
-      continue;
-    }
-    const { fontSize } = getComputedStyle(element);
-    const accessibleName = element.ariaLabel ?? element.textContent;
-    const hasOwnText = [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
-    if (hasOwnText && parseFloat(fontSize) < 11) {
-      faults.push(`text under 11 pt: ${element.textContent}`);
-    }
-    if (element.matches(CONTROLS) && Math.min(element.offsetWidth, element.offsetHeight) < 44) {
-      faults.push(`target of ${width} x ${height}: ${accessibleName}`);
-    }
-    if (element.matches(CONTROLS) && !/[\p{L}\p{N}]/u.test(accessibleName)) {
-      faults.push(`control without a name: ${element.outerHTML}`);
-    }
-  }
-  if (document.documentElement.scrollWidth > window.innerWidth) {
-    faults.push('horizontal overflow');
-  }
-  return faults;
-}
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+const LOW_RESOLUTION_TV_VIEWPORT = { width: 1280, height: 720 };
 
 /** Runs in the page. Resolves when the images have loaded and the document has not changed for `idleMs`. */
 async function waitForIdleDocument(idleMs) {
@@ -43,18 +20,29 @@ async function waitForIdleDocument(idleMs) {
   await Promise.allSettled(visibleImages.map((image) => image.decode()));
 }
 
+async function captureVariant(page, variantName) {
+  if (test.info().project.name === 'checks') {
+    await page.evaluate(waitForIdleDocument, 100);
+    const faults = [...(await page.evaluate(listLayoutFaults)), ...(await page.evaluate(listContrastFaults))];
+    expect.soft(faults, variantName).toEqual([]);
+  } else {
+    await page.evaluate(waitForIdleDocument, 500);
+    await page.screenshot({ path: `screenshots/${variantName}.png` });
+  }
+}
+
 /**
- * Marks that `page` shows `stateName`, "<screen>-<state>". `npm run screenshots` saves it in both themes,
- * and `npm run test:browser` audits its layout.
+ * Marks that `page` shows `stateName`, "<screen>-<state>". In both themes and on a small screen,
+ * `npm run screenshots` saves it and `npm run test:browser` audits it.
  */
 export async function captureState(page, stateName) {
-  if (test.info().project.name === 'checks') {
-    expect.soft(await page.evaluate(listLayoutFaults), stateName).toEqual([]);
-    return;
-  }
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(waitForIdleDocument, 500);
-    await page.screenshot({ path: `screenshots/${stateName}-${colorScheme}.png` });
+    await captureVariant(page, `${stateName}-${colorScheme}`);
   }
+  const viewport = page.viewportSize();
+  await page.setViewportSize(viewport.width > viewport.height ? LOW_RESOLUTION_TV_VIEWPORT : NARROW_VIEWPORT);
+  await captureVariant(page, `${stateName}-small`);
+  await page.setViewportSize(viewport);
+  await page.evaluate(waitForIdleDocument, 100);
 }

@@ -35,7 +35,6 @@ const TOOLS = [
   },
   { icon: 'bicycle-outline', title: 'Courier jobs', caption: 'Deliver and earn', routeName: 'CourierJobs' },
   {
-    roles: ['operator'],
     icon: 'tv-outline',
     title: 'Venue displays',
     caption: 'Ads and prizes',
@@ -61,6 +60,13 @@ const TOOLS = [
     title: 'Reports',
     caption: 'Review and remove',
     routeName: 'Reports',
+  },
+  {
+    roles: ['admin'],
+    icon: 'ban-outline',
+    title: 'Suspended',
+    caption: 'Reinstate accounts',
+    routeName: 'SuspendedUsers',
   },
 ];
 

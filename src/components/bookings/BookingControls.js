@@ -19,8 +19,9 @@ export function BookingControls({ calendar, checkout, choice, prompt, now }) {
   function submitBooking(mode) {
     checkout.pay({
       input: { calendarId, mode, selection: choice.selection },
-      totalCents: mode === 'payment' ? totalCents : 0,
+      totalCents,
       currency,
+      isPaidInPerson: mode === 'request',
     });
   }
 

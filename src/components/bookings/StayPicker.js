@@ -19,7 +19,7 @@ import { PeriodPager } from './PeriodPager.js';
 import { useTakenIntervals } from '../../hooks/bookings/useCalendars.js';
 import { describeStay } from '../../utils/describeBooking.js';
 import { formatCount } from '../../utils/formatText.js';
-import { DATE_FORMAT } from '../../utils/formatTime.js';
+import { DATE_FORMAT, getForeignZoneName } from '../../utils/formatTime.js';
 import { Card } from '../ui/Card.js';
 import { QueryView } from '../ui/QueryView.js';
 import { ScrollContent } from '../ui/ScrollContent.js';
@@ -38,6 +38,7 @@ function buildChoice(calendar, selection) {
 
 export function StayPicker({ calendar, checkout, now }) {
   const today = getLocalDate(now, calendar.timeZone);
+  const zoneName = getForeignZoneName(now, calendar.timeZone);
   const [monthStart, setMonthStart] = useState(`${getMonthKey(today)}-01`);
   const [selection, setSelection] = useState(NO_DATES);
   const { arrivalDate, departureDate } = selection;
@@ -106,6 +107,7 @@ export function StayPicker({ calendar, checkout, now }) {
         <Card>
           <SummaryRow label="Arrive" value={describeDay(arrivalDate, `from ${calendar.arrivalTime}`)} />
           <SummaryRow label="Leave" value={describeDay(departureDate, `by ${calendar.departureTime}`)} />
+          {zoneName && <SummaryRow label="Clock" value={zoneName} />}
           {calendar.minNights > 1 && (
             <SummaryRow label="Shortest stay" value={formatCount(calendar.minNights, 'night')} />
           )}

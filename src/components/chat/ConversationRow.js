@@ -1,7 +1,7 @@
-import { getOtherParticipantId } from '@rambla/domain';
+import { getOtherParticipantId, hasBlockBetween } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useUser } from '../../hooks/account/useProfile.js';
-import { useUserId } from '../../hooks/auth/useSession.js';
+import { useAccount, useUserId } from '../../hooks/auth/useSession.js';
 import { useGroup } from '../../hooks/groups/useGroups.js';
 import { describeMessage } from '../../utils/describeMessage.js';
 import { getFirstName } from '../../utils/formatText.js';
@@ -9,6 +9,7 @@ import { formatRecentTime } from '../../utils/formatTime.js';
 import { GroupAvatar } from '../groups/GroupIdentity.js';
 import { Avatar } from '../ui/Avatar.js';
 import { Badge, CountBadge } from '../ui/Badge.js';
+import { Caption } from '../ui/Caption.js';
 import { Icon } from '../ui/Icon.js';
 import { ListRow } from '../ui/ListRow.js';
 import { ListSkeleton } from '../ui/Skeleton.js';
@@ -60,6 +61,10 @@ export function ConversationRow({ conversation, unreadCount, isMuted, now }) {
 function LastMessage({ conversation: { kind, lastMessage }, color }) {
   const { data: sender } = useUser(lastMessage?.senderId);
   const isOwn = lastMessage?.senderId === useUserId();
+  const account = useAccount();
+  if (lastMessage && hasBlockBetween(account, lastMessage.senderId)) {
+    return <Caption content="Hidden message" />;
+  }
   const otherPrefix = kind === 'group' && sender ? `${getFirstName(sender.displayName)}: ` : '';
 
   return (

@@ -10,6 +10,7 @@ import { useActiveCheckIn, useCreateCheckIn } from '../../hooks/checkIns/useChec
 import { useLatestPresences, usePresentCount } from '../../hooks/places/usePeople.js';
 import { usePlace } from '../../hooks/places/usePlaces.js';
 import { usePosition } from '../../hooks/places/usePosition.js';
+import { usePlatform } from '../../hooks/usePlatform.js';
 import { formatDistance } from '../../utils/formatText.js';
 import { playSuccessHaptic } from '../../utils/haptics.js';
 import { PlaceBanner } from '../places/PlacePhoto.js';
@@ -24,6 +25,7 @@ import { Column, Row } from '../ui/Stack.js';
 import { SwitchRow } from '../ui/SwitchRow.js';
 import { Text } from '../ui/Text.js';
 
+const APPROXIMATE_ACCURACY_METERS = 1000;
 const VIRTUAL_BADGE = { tone: 'warning', icon: 'globe-outline', label: 'Virtual' };
 const IN_PERSON_BADGE = { tone: 'success', icon: 'location-outline', label: 'In person' };
 
@@ -38,6 +40,7 @@ function describeCheckIn({ place, position, isVirtual, isPrivate }) {
 }
 
 export function CheckInConfirmation({ place, onCheckedIn }) {
+  const { location } = usePlatform();
   const { birthYear } = useAccount();
   const [isPrivate, setIsPrivate] = useState(() => !isCertainlyAdult(birthYear, Date.now()));
   const { position, permissionStatus, isLocating, requestPosition } = usePosition();
@@ -74,6 +77,14 @@ export function CheckInConfirmation({ place, onCheckedIn }) {
           title="I am here in person"
           caption="Confirm it with your location"
           onPress={requestPosition}
+        />
+      )}
+      {isVirtual && position?.accuracyMeters > APPROXIMATE_ACCURACY_METERS && (
+        <ListRow
+          icon="navigate-outline"
+          title="Turn on precise location"
+          caption="An approximate one cannot confirm that you are here"
+          onPress={location.openSettings}
         />
       )}
       <SwitchRow

@@ -76,19 +76,20 @@ function ActiveCheckInDetails({ checkIn, place }) {
   return (
     <>
       <Text variant="label" color="successText">
-        Checked in at {formatPlaceTime(checkIn.createdAt, place.timeZone, TIME_FORMAT)}
+        {checkIn.virtual ? 'Virtual since' : 'Checked in at'}{' '}
+        {formatPlaceTime(checkIn.createdAt, place.timeZone, TIME_FORMAT)}
       </Text>
-      <Row gap="sm" align="baseline">
+      <Text variant="title" numberOfLines={1}>
+        {place.name}
+      </Text>
+      <Row gap="sm">
         <Column isFlexible>
-          <Text variant="title" numberOfLines={1}>
-            {place.name}
-          </Text>
+          <ProgressBar color="successText" fraction={remainingMs / PRESENCE_DURATION_MS} />
         </Column>
         <Text variant="caption" color="textSecondary">
           {formatDuration(remainingMs)} left
         </Text>
       </Row>
-      <ProgressBar fraction={remainingMs / PRESENCE_DURATION_MS} color="successText" />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useCameraPermission } from '../../hooks/events/useCameraPermission.js';
+import { usePermission } from '../../hooks/usePermission.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { EmptyView } from '../ui/EmptyView.js';
@@ -11,7 +11,7 @@ import { IconButton } from '../ui/IconButton.js';
 export function DoorCamera({ isCompact, onCode, onTypeCode }) {
   const styles = useStyles(createStyles);
   const { QrScanner } = usePlatform();
-  const { permissionStatus, requestPermission } = useCameraPermission();
+  const { status: permissionStatus, requestPermission } = usePermission('cameraPermission');
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
@@ -21,7 +21,7 @@ export function DoorCamera({ isCompact, onCode, onTypeCode }) {
         icon="scan-outline"
         title="Scan tickets"
         message="Rambla uses the camera only to read QR codes."
-        action={{ label: 'Allow the camera', onPress: requestPermission }}
+        action={{ label: 'Continue', onPress: requestPermission }}
       />
     );
   }

@@ -8,11 +8,12 @@ import { IconButton } from '../ui/IconButton.js';
 import { ListRow } from '../ui/ListRow.js';
 import { SectionHeader } from '../ui/SectionHeader.js';
 import { Sheet } from '../ui/Sheet.js';
+import { TextButton } from '../ui/TextButton.js';
 
-/** An event's door staff. They are chosen from the organiser's recent direct chats, since profiles cannot be searched. */
+/** An event's door staff. They are chosen from the organiser's direct chats, since profiles cannot be searched. */
 export function DoorStaffList({ event: { id: eventId, organiserId, staffIds } }) {
   const [isChoosing, setIsChoosing] = useState(false);
-  const { data: conversations = [] } = useConversations();
+  const { data: conversations = [], hasMore, loadMore } = useConversations();
   const setDoorStaff = useSetDoorStaff();
   const candidateIds = conversations
     .map((conversation) => getOtherParticipantId(conversation, organiserId))
@@ -49,13 +50,14 @@ export function DoorStaffList({ event: { id: eventId, organiserId, staffIds } })
       {isChoosing && (
         <Sheet onClose={() => setIsChoosing(false)}>
           <EmptyView
-            title="Choose from your recent chats"
+            title="Choose from your chats"
             message="To add someone else, exchange a message with them first."
             isCompact
           />
           {candidateIds.map((userId) => (
             <UserRow key={userId} userId={userId} onPress={() => addStaff(userId)} />
           ))}
+          {hasMore && <TextButton label="Show older chats" onPress={loadMore} />}
         </Sheet>
       )}
     </>

@@ -1,7 +1,12 @@
 import { formatInTimeZone } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
 import { EventPoster } from './EventPoster.js';
-import { formatDuration, formatPlacePeriod, TIME_FORMAT } from '../../utils/formatTime.js';
+import {
+  formatDuration,
+  formatPlacePeriod,
+  getForeignZoneName,
+  TIME_FORMAT,
+} from '../../utils/formatTime.js';
 import { Badge } from '../ui/Badge.js';
 import { IconText } from '../ui/IconText.js';
 import { ListRow } from '../ui/ListRow.js';
@@ -40,7 +45,9 @@ export function EventDetails({ event }) {
         caption={event.address}
         onPress={() => navigation.navigate('Place', { placeId })}
       />
-      {attractions.length > 0 && <SectionHeader title="Attractions" />}
+      {attractions.length > 0 && (
+        <SectionHeader title="Attractions" detail={getForeignZoneName(startsAt, timeZone)} />
+      )}
       {attractions.map((attraction, index) => (
         <TimelineStep
           key={index}

@@ -82,11 +82,17 @@ export function EventPage({ event }) {
         />
       )}
       {ticketTypes.map(renderTicketType)}
-      {productsQuery.data?.length > 0 && <SectionHeader title="For pickup at the event" />}
-      {buildProductRows(productsQuery.data ?? []).map(({ id, products }) => (
-        <ProductGridRow key={id} products={products} />
-      ))}
-      {productsQuery.hasMore && <TextButton label="Show more products" onPress={productsQuery.loadMore} />}
+      {isOnSale && productsQuery.data?.length > 0 && (
+        <>
+          <SectionHeader title="For pickup at the event" />
+          {buildProductRows(productsQuery.data).map(({ id, products }) => (
+            <ProductGridRow key={id} products={products} />
+          ))}
+          {productsQuery.hasMore && (
+            <TextButton label="Show more products" onPress={productsQuery.loadMore} />
+          )}
+        </>
+      )}
     </ScrollContent>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { groupBy, partition } from 'es-toolkit/array';
+import { groupBy, partition, unionBy } from 'es-toolkit/array';
 import { EventPoster, EventRow, POSTER_ASPECT_RATIO } from './EventPoster.js';
-import { useStoredTickets } from '../../hooks/events/useTickets.js';
+import { useStoredTickets, useTicketHistory } from '../../hooks/events/useTickets.js';
 import { useNowAtDeadlines } from '../../hooks/useNow.js';
 import { formatCount, joinDetails } from '../../utils/formatText.js';
 import { DATE_TIME_FORMAT, formatPlaceTime } from '../../utils/formatTime.js';
@@ -33,7 +33,8 @@ function describeEvent({ startsAt, timeZone, ticketCount }) {
 export function MyTickets({ emptyAction }) {
   const navigation = useNavigation();
   const tickets = useStoredTickets();
-  const events = listTicketEvents(tickets ?? []);
+  const historyQuery = useTicketHistory();
+  const events = listTicketEvents(unionBy(tickets ?? [], historyQuery.data ?? [], ({ id }) => id));
   const now = useNowAtDeadlines(events.map(({ endsAt }) => endsAt));
   const [upcomingEvents, closedEvents] = partition(
     events,
@@ -67,6 +68,7 @@ export function MyTickets({ emptyAction }) {
         { title: 'Later', items: upcomingEvents.slice(1), renderItem: renderRow },
         { title: 'Ended or refunded', items: closedEvents, renderItem: renderRow },
       ]}
+      onEndReached={historyQuery.loadMore}
       skeleton={<CardSkeleton aspectRatio={POSTER_ASPECT_RATIO} />}
       empty={
         <EmptyView

@@ -1,5 +1,6 @@
 import { getDistanceMeters, sortByDistance } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
+import { orderBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { HeatScore } from './HeatScore.js';
 import { useAccount } from '../../hooks/auth/useSession.js';
@@ -35,10 +36,19 @@ export function HotList() {
     renderItem: (place) => <HotPlaceRow place={place} origin={origin} hasRank={!isNearestFirst} />,
   });
   const allPlaces = regions.flatMap(({ places }) => places);
-  const sections =
-    isNearestFirst && origin
+
+  function listSections() {
+    if (!origin) {
+      const places = orderBy(allPlaces, ['score'], ['desc']).map((place, index) => ({
+        ...place,
+        rank: index + 1,
+      }));
+      return [buildSection('world', 'Busiest first', places)];
+    }
+    return isNearestFirst
       ? [buildSection('nearest', 'Nearest first', sortByDistance(allPlaces, origin))]
       : regions.map(({ regionKey, regionName, places }) => buildSection(regionKey, regionName, places));
+  }
 
   return (
     <>
@@ -65,7 +75,7 @@ export function HotList() {
       )}
       <QuerySectionList
         queries={[regionsQuery]}
-        sections={sections}
+        sections={listSections()}
         skeleton={<ListSkeleton leadingSize="thumbnail" />}
         empty={
           <EmptyView

@@ -20,6 +20,12 @@ const REFUND_QUESTION = {
   confirmLabel: 'Refund the buyer',
 };
 
+const SKIP_COURIER_QUESTION = {
+  title: 'Finish without the courier?',
+  message: 'Do this only if the buyer has everything. The delivery ends and its fee is refunded.',
+  confirmLabel: 'Finish the order',
+};
+
 export function BuyerOrderControls({ order }) {
   const cancelOrder = useCancelOrder();
   return (
@@ -40,7 +46,8 @@ export function SellerOrderControls({ order }) {
   const markAllReceived = useMarkAllReceived(order);
   const refundOrder = useRefundOrder();
   const hasFailed = order.deliveryStatus === 'failed';
-  const hasEarlierStep = !order.preparingAt || hasFailed;
+  const isCourierOrder = order.delivery === 'courier';
+  const hasEarlierStep = !order.preparingAt || isCourierOrder;
 
   return (
     <>
@@ -75,7 +82,11 @@ export function SellerOrderControls({ order }) {
           isFlexible
           isBusy={markAllReceived.isPending}
           needsConnection
-          onPress={markAllReceived.mutate}
+          onPress={() =>
+            isCourierOrder
+              ? markAllReceived.confirmAndMutate(SKIP_COURIER_QUESTION)
+              : markAllReceived.mutate()
+          }
         />
       </Row>
     </>

@@ -1,3 +1,4 @@
+import { ReminderPermissionRow } from './ReminderPermissionRow.js';
 import {
   useNotificationSettings,
   useUpdateNotificationSettings,
@@ -18,13 +19,18 @@ export function NotificationSwitches() {
   const updateSettings = useUpdateNotificationSettings();
   const isDisabled = useIsOffline() || !settings;
 
-  return Object.entries(SWITCHES).map(([settingName, rowProps]) => (
-    <SwitchRow
-      key={settingName}
-      {...rowProps}
-      isOn={settings?.[settingName] ?? true}
-      isDisabled={isDisabled}
-      onChange={(isOn) => updateSettings.mutate({ [settingName]: isOn })}
-    />
-  ));
+  return (
+    <>
+      {Object.entries(SWITCHES).map(([settingName, rowProps]) => (
+        <SwitchRow
+          key={settingName}
+          {...rowProps}
+          isOn={settings?.[settingName] ?? true}
+          isDisabled={isDisabled}
+          onChange={(isOn) => updateSettings.mutate({ [settingName]: isOn })}
+        />
+      ))}
+      {settings?.reminders && <ReminderPermissionRow />}
+    </>
+  );
 }

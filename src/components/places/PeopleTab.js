@@ -4,6 +4,7 @@ import { useUserId } from '../../hooks/auth/useSession.js';
 import { useActiveCheckIn } from '../../hooks/checkIns/useCheckIns.js';
 import { useNearbyPresences, usePastVisitors } from '../../hooks/places/usePeople.js';
 import { UserRow } from '../account/UserRow.js';
+import { VirtualBadge } from '../checkIns/VirtualBadge.js';
 import { EmptyView } from '../ui/EmptyView.js';
 import { QuerySectionList } from '../ui/QuerySectionList.js';
 import { ListSkeleton } from '../ui/Skeleton.js';
@@ -18,7 +19,9 @@ function buildGridRows(presences, ownUserId) {
 }
 
 const renderGridRow = ({ presences }) => <PresenceGridRow presences={presences} />;
-const renderUserRow = ({ userId }) => <UserRow userId={userId} />;
+const renderUserRow = ({ userId, virtual }) => (
+  <UserRow userId={userId} titleAccessory={virtual && <VirtualBadge />} />
+);
 
 export function PeopleTab({ place, presenceQuery, listProps }) {
   const ownUserId = useUserId();

@@ -17,7 +17,7 @@ export function PlaceCover({ place }) {
 
   return (
     <View style={[styles.cover, { minHeight: top + COVER_HEIGHT, paddingTop: top + SIZES.header }]}>
-      <PlacePhoto place={place} sizeName="full" iconSize="iconLarge" style={StyleSheet.absoluteFill} />
+      <PlacePhoto place={place} sizeName="full" placeholder={null} style={StyleSheet.absoluteFill} />
       <Fade edge="top" height="40%" color="scrim" opacity={0.5} />
       <Fade edge="bottom" height="75%" color="scrim" opacity={0.9} />
       <Column gap="xs" hasGutter>

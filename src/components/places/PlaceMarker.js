@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { PlacePhoto } from './PlacePhoto.js';
 import { usePresentCount } from '../../hooks/places/usePeople.js';
@@ -17,9 +18,11 @@ export function PlaceMarker({ place, isActive, onPress }) {
   const styles = useStyles(createStyles);
   const { MapMarker } = usePlatform();
   const presentCount = usePresentCount(place.id);
+  const markerRef = useRef(null);
 
   return (
     <MapMarker
+      ref={markerRef}
       point={place}
       height={MARKER_HEIGHT}
       anchorY={1 - NAME_HEIGHT / MARKER_HEIGHT}
@@ -30,7 +33,11 @@ export function PlaceMarker({ place, isActive, onPress }) {
       <View collapsable={false} style={styles.marker}>
         <View style={[styles.head, isActive && styles.activeHead]}>
           <View style={[styles.pointer, isActive && styles.activePointer]} />
-          <PlacePhoto place={place} style={[styles.photo, isActive && styles.activePhoto]} />
+          <PlacePhoto
+            place={place}
+            onDisplay={() => markerRef.current?.redraw()}
+            style={[styles.photo, isActive && styles.activePhoto]}
+          />
           <CountBadge count={presentCount} isNeutral={!isActive} style={styles.count} />
         </View>
         <View style={styles.name}>

@@ -15,16 +15,9 @@ function getPhotoProps(place) {
   };
 }
 
-export function PlacePhoto({ place, sizeName, iconSize, style }) {
+export function PlacePhoto({ place, ...otherProps }) {
   const { icon, ...photoProps } = getPhotoProps(place);
-  return (
-    <Photo
-      {...photoProps}
-      sizeName={sizeName}
-      placeholder={<Icon name={icon} size={iconSize} color="onMedia" />}
-      style={style}
-    />
-  );
+  return <Photo {...photoProps} placeholder={<Icon name={icon} color="onMedia" />} {...otherProps} />;
 }
 
 export function PlaceThumbnail({ place }) {

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { PresenceSummary } from './PresentCount.js';
 import { useActiveCheckIn } from '../../hooks/checkIns/useCheckIns.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
@@ -5,19 +6,27 @@ import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
 import { Row } from '../ui/Stack.js';
 
+// Below this width, only two avatars fit beside the badge.
+const NARROW_WIDTH_POINTS = 360;
+
 /** Who is at `place`, beside the user's own check-in or the button that starts one. */
 export function PlaceStatusRow({ place, presenceQuery, onCheckIn }) {
   const styles = useStyles(createStyles);
   const activeCheckIn = useActiveCheckIn();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH_POINTS;
+  const visibleLabel = activeCheckIn?.virtual ? 'Here virtually' : 'Checked in';
 
   return (
     <Row gap="md" justify="space-between" hasGutter style={styles.row}>
-      <PresenceSummary presences={presenceQuery.data} count={presenceQuery.totalCount} />
+      <PresenceSummary
+        presences={isNarrow ? presenceQuery.data?.slice(0, 2) : presenceQuery.data}
+        count={presenceQuery.totalCount}
+      />
       {activeCheckIn?.placeId === place.id ? (
         <Badge
           tone="success"
           icon={activeCheckIn.isPrivate ? 'eye-off-outline' : 'checkmark'}
-          label={activeCheckIn.isPrivate ? 'Private' : 'Checked in'}
+          label={activeCheckIn.isPrivate ? 'Private' : visibleLabel}
         />
       ) : (
         <Button

@@ -4,8 +4,8 @@ import { useUser } from '../../hooks/account/useProfile.js';
 import { useUserId } from '../../hooks/auth/useSession.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { getFirstName } from '../../utils/formatText.js';
+import { VirtualBadge } from '../checkIns/VirtualBadge.js';
 import { Avatar } from '../ui/Avatar.js';
-import { Badge } from '../ui/Badge.js';
 import { Row } from '../ui/Stack.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -41,9 +41,7 @@ function PresenceCell({ presence: { userId, virtual } }) {
       <View style={[styles.ring, isOwnUser && styles.ownRing]}>
         <Avatar user={user} size="avatarMedium" />
       </View>
-      <View style={styles.badgeAnchor}>
-        {virtual && <Badge tone="warning" label="Virtual" style={styles.badge} />}
-      </View>
+      <View style={styles.badgeAnchor}>{virtual && <VirtualBadge style={styles.badge} />}</View>
       <Text variant="captionStrong" numberOfLines={1}>
         {getFirstName(displayName)}
       </Text>

@@ -2,6 +2,7 @@ import { formatDeviceTime } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '../../hooks/auth/useSession.js';
 import { usePrizes } from '../../hooks/sweepstakes/useGiveaways.js';
+import { usePlatform } from '../../hooks/usePlatform.js';
 import { joinDetails } from '../../utils/formatText.js';
 import { DATE_FORMAT } from '../../utils/formatTime.js';
 import { DEFAULT_CAMERA } from '../../utils/mapCamera.js';
@@ -14,7 +15,12 @@ import { QueryList } from '../ui/QueryList.js';
 import { ListSkeleton } from '../ui/Skeleton.js';
 import { Column } from '../ui/Stack.js';
 
-function renderPrize({ item: { prize, sponsor, claimCode, wonAt, redeemedAt } }) {
+function PrizeRow({ kind, giveawayId, placeId, prize, sponsor, claimCode, wonAt, redeemedAt }) {
+  const navigation = useNavigation();
+  const { legal } = usePlatform();
+  const route = kind === 'chest' ? ['Place', { placeId }] : ['Sweepstake', { sweepstakeId: giveawayId }];
+  const instruction = placeId ? `Show it to ${sponsor}` : `Send it to ${legal.contactEmail}`;
+
   return (
     <>
       <ListRow
@@ -23,10 +29,11 @@ function renderPrize({ item: { prize, sponsor, claimCode, wonAt, redeemedAt } })
         caption={joinDetails(sponsor, formatDeviceTime(wonAt, DATE_FORMAT))}
         trailing={redeemedAt && <Badge label="Redeemed" />}
         hasDivider={Boolean(redeemedAt)}
+        onPress={() => navigation.navigate(...route)}
       />
       {!redeemedAt && (
         <Column hasGutter>
-          <CodeCard label="Claim code" code={claimCode} caption={`Show it to ${sponsor}. It works once.`} />
+          <CodeCard label="Claim code" code={claimCode} caption={`${instruction}. It works once.`} />
         </Column>
       )}
     </>
@@ -53,7 +60,7 @@ export function MyPrizes() {
           action={action}
         />
       }
-      renderItem={renderPrize}
+      renderItem={({ item }) => <PrizeRow {...item} />}
     />
   );
 }

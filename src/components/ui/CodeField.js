@@ -1,3 +1,4 @@
+import { normalizeDigits } from '@rambla/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +22,7 @@ export function CodeField({ control, name, label, digitCount, onComplete }) {
   const activeIndex = isFocused ? Math.min(value.length, digitCount - 1) : null;
 
   function handleChangeText(text) {
-    const digits = text.normalize('NFKC').replace(/\D/g, '').slice(0, digitCount);
+    const digits = normalizeDigits(text).replace(/\D/g, '').slice(0, digitCount);
     onChange(digits);
     if (digits.length === digitCount && digits !== value) {
       onComplete?.();

@@ -27,7 +27,7 @@ export function ConfirmationDialog({
             variant={isDestructive ? 'danger' : 'accent'}
             onPress={() => onResult(true)}
           />
-          <Button label={cancelLabel} variant="outline" onPress={() => onResult(false)} />
+          {cancelLabel && <Button label={cancelLabel} variant="outline" onPress={() => onResult(false)} />}
         </Column>
       </Column>
     </Sheet>

@@ -1,4 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
+import { StyleSheet, View } from 'react-native';
 import { ChoiceDialog, ConfirmationDialog } from './Dialogs.js';
 import { Toast } from './Toast.js';
 import { useOverlayStore } from '../../store/overlayStore.js';
@@ -10,7 +11,13 @@ export function OverlayHost({ children }) {
   return (
     <>
       <PortalProvider>
-        {children}
+        {/* TalkBack ignores the sheet's accessibilityViewIsModal. */}
+        <View
+          importantForAccessibility={dialog ? 'no-hide-descendants' : 'auto'}
+          style={StyleSheet.absoluteFill}
+        >
+          {children}
+        </View>
         {dialog?.kind === 'confirmation' && <ConfirmationDialog key={dialog.props.title} {...dialog.props} />}
         {dialog?.kind === 'choice' && <ChoiceDialog key={dialog.props.title} {...dialog.props} />}
       </PortalProvider>

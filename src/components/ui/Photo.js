@@ -12,7 +12,7 @@ const GRADIENT_DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
  * A decorative photo, sized by `style`. Without a `photoUrl` it shows `placeholder`, an element,
  * on the gradient that `recordId` selects.
  */
-export function Photo({ photoUrl, sizeName = 'thumbnail', recordId, placeholder, style }) {
+export function Photo({ photoUrl, sizeName = 'thumbnail', recordId, placeholder, onDisplay, style }) {
   const styles = useStyles(createStyles);
   const uri = usePhotoUri(photoUrl, sizeName);
 
@@ -23,6 +23,7 @@ export function Photo({ photoUrl, sizeName = 'thumbnail', recordId, placeholder,
           source={{ uri }}
           recyclingKey={uri}
           cachePolicy="memory-disk"
+          onDisplay={onDisplay}
           style={StyleSheet.absoluteFill}
         />
       )}

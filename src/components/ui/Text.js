@@ -1,10 +1,11 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider.js';
 
 /** For text in a shape of fixed size, such as the tab bar or a map pin. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
 
-const FONT_SCALE_LIMIT = 2;
+export const FontScaleLimitContext = createContext(2);
 
 /** `variant` names a text style of the theme, and `color` one of its colors. */
 export function Text({
@@ -21,7 +22,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+      maxFontSizeMultiplier={useContext(FontScaleLimitContext)}
       style={[
         typography[variant],
         ownStyle,

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { deleteAccount, listDeletionBlockers } from '../../services/account.service.js';
 import { signOutUser } from '../../services/auth.service.js';
+import { usePlatform } from '../usePlatform.js';
 import { useServiceMutation } from '../useServiceMutation.js';
 import { useServiceQuery } from '../useServiceQuery.js';
 
@@ -14,11 +15,14 @@ export function useDeletionBlockers() {
   );
 }
 
-async function deleteAccountAndSignOut(backend) {
-  await deleteAccount(backend);
-  await signOutUser(backend);
-}
-
 export function useDeleteAccount() {
+  const { socialSignIn, crashReporter } = usePlatform();
+
+  async function deleteAccountAndSignOut(backend) {
+    // A provider's failure must not keep anyone from deleting their account.
+    await socialSignIn.revokeAccess(backend.auth).catch((error) => crashReporter.reportError(error));
+    await deleteAccount(backend);
+    await signOutUser(backend);
+  }
   return useServiceMutation(deleteAccountAndSignOut, { successMessage: 'Your account is deleted.' });
 }

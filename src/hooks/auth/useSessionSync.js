@@ -1,5 +1,6 @@
 import { DISPLAY_ID_PREFIX, SECOND_MS } from '@rambla/domain';
 import { useQueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { watchAccount, watchUser } from '../../services/account.service.js';
 import { watchAuthUser } from '../../services/auth.service.js';
@@ -61,7 +62,8 @@ export function useSessionSync() {
         if (authUser.userId !== useSessionStore.getState().userId) {
           resetUserStores();
           queryClient.clear();
-          reminders.replaceAll([]);
+          reminders.clearAll();
+          Image.clearDiskCache();
           useSessionStore.setState(authUser);
         }
       }),

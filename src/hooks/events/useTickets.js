@@ -1,9 +1,18 @@
 import { getSearchPrefix, SECOND_MS } from '@rambla/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { buyTickets, getAdmissions, listAttendees, refundTicket } from '../../services/tickets.service.js';
+import {
+  buyTickets,
+  getAdmissions,
+  listAttendees,
+  refundTicket,
+  watchEventTickets,
+  watchPastTickets,
+} from '../../services/tickets.service.js';
 import { useWalletStore } from '../../store/walletStore.js';
+import { useUserId } from '../auth/useSession.js';
 import { useCheckout } from '../payments/useCheckout.js';
+import { useLiveList } from '../useLiveQuery.js';
 import { usePlatform } from '../usePlatform.js';
 import { useServiceMutation } from '../useServiceMutation.js';
 import { useServiceQuery } from '../useServiceQuery.js';
@@ -13,6 +22,24 @@ const ADMISSIONS_POLL_INTERVAL_MS = 5 * SECOND_MS;
 /** The user's tickets from the offline copy, which useWalletSync keeps current. */
 export function useStoredTickets() {
   return useWalletStore(({ tickets }) => tickets);
+}
+
+/** A query of the user's tickets for `eventId`: the stored ones, or those on the server if none is stored. */
+export function useEventTickets(eventId) {
+  const storedTickets = useStoredTickets()?.filter((ticket) => ticket.eventId === eventId) ?? [];
+  const isStored = storedTickets.length > 0;
+  const query = useLiveList(
+    'eventTickets',
+    watchEventTickets,
+    { userId: useUserId(), eventId },
+    { isEnabled: !isStored },
+  );
+  return isStored ? { data: storedTickets } : query;
+}
+
+/** A paged query of the tickets of events that have ended, which the offline copy drops after a day. */
+export function useTicketHistory() {
+  return useLiveList('ticketHistory', watchPastTickets, { userId: useUserId() });
 }
 
 export function useTicketCheckout(eventId) {

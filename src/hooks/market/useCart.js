@@ -1,4 +1,5 @@
 import { MAX_ORDER_LINE_COUNT } from '@rambla/domain';
+import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { createOrder } from '../../services/orders.service.js';
 import { watchProductsById } from '../../services/products.service.js';
@@ -65,6 +66,20 @@ export function useCartCheckout(onOrdered) {
     onSuccess(orderId) {
       onOrdered(orderId);
       clearCart();
+    },
+  });
+}
+
+/** Empties a cart whose payment succeeds after the user has left the checkout. Mounted once for a member. */
+export function useCartSettlement() {
+  const cartId = useCartStore((state) => state.cartId);
+  const isCartOpen = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Cart'));
+
+  useCheckout({
+    checkoutKey: isCartOpen ? null : `cart:${cartId}`,
+    onSuccess() {
+      clearCart();
+      showToast('Your order is paid. Follow it in Wallet.');
     },
   });
 }

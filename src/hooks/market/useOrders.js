@@ -70,7 +70,10 @@ export function useStartPreparing() {
 }
 
 export function useRefundOrder() {
-  return useServiceMutation(refundOrder, { successMessage: 'The refund is on its way.' });
+  return useServiceMutation(refundOrder, {
+    invalidates: ['todaySales'],
+    successMessage: 'The refund is on its way.',
+  });
 }
 
 export function useMarkAllReceived({ id: orderId, items }) {

@@ -49,7 +49,7 @@ export function useGameCards(onMatch) {
     mutate({ otherUserId: userId, action });
   }
 
-  const isKnown = data && (cards.length > 0 || (!hasNextPage && !isFetching));
+  const isKnown = data && (cards.length > 0 || !hasNextPage);
   return {
     data: isKnown ? { regionName: data.pages[0].regionName, cards } : undefined,
     error,

@@ -6,6 +6,7 @@ import {
   reviewPost,
   setSuspension,
   watchOpenReports,
+  watchSuspendedUsers,
 } from '../../services/moderation.service.js';
 import { showMenu } from '../../store/overlayStore.js';
 import { useLiveList } from '../useLiveQuery.js';
@@ -42,6 +43,10 @@ export function useOpenReports() {
 
 export function useResolveReport() {
   return useServiceMutation(resolveReport, { invalidates: ['user'] });
+}
+
+export function useSuspendedUsers() {
+  return useLiveList('suspendedUsers', watchSuspendedUsers, {});
 }
 
 export function useSetSuspension() {

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { usePreferencesStore } from '../../store/preferencesStore.js';
 import { useWalletStore } from '../../store/walletStore.js';
 import { listReminders } from '../../utils/listReminders.js';
 import { requestPermissionWithReason } from '../../utils/requestPermissionWithReason.js';
+import { usePermission } from '../usePermission.js';
 import { usePlatform } from '../usePlatform.js';
 import { useServiceMutation } from '../useServiceMutation.js';
 import { useNotificationSettings } from './useNotifications.js';
@@ -15,7 +17,9 @@ const PERMISSION_REASON = {
 /** Keeps the phone's reminders equal to the stored bookings and tickets. Mounted once for a member. */
 export function useReminderSync() {
   const { reminders } = usePlatform();
+  const navigation = useNavigation();
   const { bookings, tickets } = useWalletStore();
+  const { status: permissionStatus } = usePermission('reminders');
   const isEnabled = useNotificationSettings()?.reminders;
 
   async function scheduleReminders(_backend, nextReminders) {
@@ -35,5 +39,10 @@ export function useReminderSync() {
     if (bookings && tickets && isEnabled !== undefined) {
       mutate(isEnabled ? listReminders({ bookings, tickets }, Date.now()) : []);
     }
-  }, [bookings, isEnabled, mutate, tickets]);
+  }, [bookings, isEnabled, mutate, permissionStatus, tickets]);
+
+  useEffect(
+    () => reminders.subscribeToTaps((route) => navigation.navigate(...route)),
+    [navigation, reminders],
+  );
 }

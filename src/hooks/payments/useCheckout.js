@@ -9,9 +9,9 @@ import { usePlatform } from '../usePlatform.js';
 import { useServiceMutation } from '../useServiceMutation.js';
 
 /**
- * The checkout of orders, bookings and tickets. `pay({ input, totalCents, currency })` opens the payment sheet and
- * calls the service function `createPurchase`, once: nothing is retried. The outcome comes from watching the
- * payment, so `onSuccess(purchaseId)` is also called after a lost reply or a restart.
+ * The checkout of orders, bookings and tickets. `pay({ input, totalCents, currency, isPaidInPerson? })` opens the
+ * payment sheet and calls the service function `createPurchase`, once: nothing is retried. The outcome comes from
+ * watching the payment, so `onSuccess(purchaseId)` is also called after a lost reply or a restart.
  *
  * `checkoutKey` names what is being bought. `status` is idle, processing or confirming.
  */
@@ -44,11 +44,13 @@ export function useCheckout({ checkoutKey, createPurchase, onSuccess }) {
     return subscribeWithRetry(subscribe, { onData: (payment) => payment && handlePayment(payment) });
   }, [backend, requestId, userId]);
 
-  async function submitPurchase(_backend, { input, totalCents, currency }) {
+  async function submitPurchase(_backend, { input, totalCents, currency, isPaidInPerson }) {
     setPaymentStatus(null);
-    const paymentToken =
-      totalCents > 0 ? await paymentSheet.requestPaymentToken({ amountCents: totalCents, currency }) : null;
-    if (totalCents === 0 || paymentToken) {
+    const isCharged = totalCents > 0 && !isPaidInPerson;
+    const paymentToken = isCharged
+      ? await paymentSheet.requestPaymentToken({ amountCents: totalCents, currency })
+      : null;
+    if (!isCharged || paymentToken) {
       await createPurchase(backend, {
         ...input,
         paymentToken,

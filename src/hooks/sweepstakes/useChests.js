@@ -1,7 +1,13 @@
 import { getChestPhase, SECOND_MS } from '@rambla/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
-import { createChest, refreshChest, tapChest, watchPlaceChests } from '../../services/giveaways.service.js';
+import {
+  createChest,
+  deleteChest,
+  refreshChest,
+  tapChest,
+  watchPlaceChests,
+} from '../../services/giveaways.service.js';
 import { useLiveQuery } from '../useLiveQuery.js';
 import { useNowAtDeadlines } from '../useNow.js';
 import { useServiceMutation } from '../useServiceMutation.js';
@@ -42,6 +48,10 @@ export function useCreateChest() {
       successMessage: 'Chest created.',
     },
   );
+}
+
+export function useDeleteChest() {
+  return useServiceMutation(deleteChest, { successMessage: 'Chest withdrawn.' });
 }
 
 export function useTapChest() {

@@ -1,5 +1,6 @@
 import {
   countSweepstakeEntries,
+  deleteSweepstake,
   enterSweepstake,
   redeemPrize,
   saveSweepstake,
@@ -45,6 +46,10 @@ export function usePrizes() {
 
 export function useSaveSweepstake() {
   return useServiceMutation(saveSweepstake, { hasInlineError: true, successMessage: 'Sweepstake saved.' });
+}
+
+export function useDeleteSweepstake() {
+  return useServiceMutation(deleteSweepstake, { successMessage: 'Sweepstake withdrawn.' });
 }
 
 export function useEnterSweepstake() {

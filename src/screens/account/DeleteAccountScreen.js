@@ -24,6 +24,21 @@ const BLOCKER_KINDS = {
     caption: 'Finish, cancel or refund it',
     getRoute: (orderId) => ['Order', { orderId }],
   },
+  purchase: {
+    icon: 'receipt-outline',
+    caption: 'Collect it, or ask the seller for a refund',
+    getRoute: (orderId) => ['Order', { orderId }],
+  },
+  chest: {
+    icon: 'key-outline',
+    caption: 'Withdraw it, or wait for its draw',
+    getRoute: (chestId) => ['Chest', { chestId }],
+  },
+  sweepstake: {
+    icon: 'gift-outline',
+    caption: 'Withdraw it, or wait for its draw',
+    getRoute: (sweepstakeId) => ['Sweepstake', { sweepstakeId }],
+  },
   delivery: { icon: 'bicycle-outline', caption: 'Deliver or release it', getRoute: () => ['CourierJobs'] },
   booking: {
     icon: 'calendar-outline',
@@ -78,7 +93,7 @@ export function DeleteAccountScreen({ navigation }) {
             />
             <IconText
               icon="ticket-outline"
-              text="You lose access to your tickets and bookings. Cancel first what you want refunded."
+              text="You lose your tickets. Bookings that can still be cancelled are cancelled and refunded."
             />
             <IconText
               icon="storefront-outline"

@@ -8,10 +8,16 @@ import { Column } from '../../components/ui/Stack.js';
 import { Text } from '../../components/ui/Text.js';
 import { TextButton } from '../../components/ui/TextButton.js';
 import { TextField } from '../../components/ui/TextField.js';
+import { useDeleteAccount } from '../../hooks/account/useAccountDeletion.js';
 import { useCreateProfile } from '../../hooks/account/useProfile.js';
 import { useSignOut } from '../../hooks/auth/useSignIn.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
+const DELETE_QUESTION = {
+  title: 'Delete this account?',
+  message: 'Rambla forgets your e-mail address.',
+  confirmLabel: 'Delete it',
+};
 const EMPTY_PROFILE = {
   displayName: '',
   photoUrl: null,
@@ -24,6 +30,7 @@ export function ProfileSetupScreen() {
   const form = useSchemaForm(createProfileSchema, EMPTY_PROFILE);
   const createProfile = useCreateProfile();
   const signOut = useSignOut();
+  const deleteAccount = useDeleteAccount();
 
   return (
     <ScreenLayout header={null}>
@@ -50,6 +57,11 @@ export function ProfileSetupScreen() {
           />
         </ProfileFields>
         <TextButton label="Use another account" color="textSecondary" onPress={signOut.mutate} />
+        <TextButton
+          label="Delete this account"
+          color="textSecondary"
+          onPress={() => deleteAccount.confirmAndMutate(DELETE_QUESTION)}
+        />
       </Form>
     </ScreenLayout>
   );

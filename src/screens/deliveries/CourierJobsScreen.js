@@ -9,6 +9,7 @@ import { ListSkeleton } from '../../components/ui/Skeleton.js';
 import { useAccount, useOwnProfile } from '../../hooks/auth/useSession.js';
 import { useActiveDeliveries, useOpenDeliveries } from '../../hooks/deliveries/useDeliveries.js';
 import { usePosition } from '../../hooks/places/usePosition.js';
+import { usePlatform } from '../../hooks/usePlatform.js';
 
 export function CourierJobsScreen({ navigation }) {
   const isCourier = useOwnProfile().roles.includes('courier');
@@ -38,9 +39,11 @@ export function CourierJobsScreen({ navigation }) {
 
 function JobList() {
   const { position, permissionStatus, requestPosition } = usePosition();
+  const { location } = usePlatform();
   const { lastCheckIn } = useAccount();
   const activeQuery = useActiveDeliveries();
-  const openQuery = useOpenDeliveries(position ?? lastCheckIn);
+  const origin = position ?? lastCheckIn;
+  const openQuery = useOpenDeliveries(origin);
   const originName = position ? 'you' : 'your last check-in';
 
   return (
@@ -63,10 +66,17 @@ function JobList() {
       empty={
         <EmptyView
           icon="bicycle-outline"
-          title="No open jobs"
-          message={`Jobs within 10 km of ${originName} appear here as they open.`}
+          title={origin ? 'No open jobs' : 'Where are you?'}
+          message={
+            origin
+              ? `Jobs within 10 km of ${originName} appear here as they open.`
+              : 'Turn on your location, or check in at a place, to see the jobs around you.'
+          }
           action={
-            permissionStatus === 'undetermined' && { label: 'Use my location', onPress: requestPosition }
+            !position && {
+              label: 'Use my location',
+              onPress: permissionStatus === 'denied' ? location.openSettings : requestPosition,
+            }
           }
         />
       }

@@ -14,6 +14,7 @@ import { Column } from '../../components/ui/Stack.js';
 import { SummaryRow } from '../../components/ui/SummaryRow.js';
 import { useCancelEvent, usePublishEvent } from '../../hooks/events/useEvents.js';
 import { useAdmissions } from '../../hooks/events/useTickets.js';
+import { useNowAtDeadlines } from '../../hooks/useNow.js';
 
 const CANCEL_QUESTION = {
   title: 'Cancel this event?',
@@ -36,6 +37,7 @@ function ManageEventPage({ event }) {
   const admissions = useAdmissions(eventId);
   const publishEvent = usePublishEvent();
   const cancelEvent = useCancelEvent();
+  const hasEnded = event.endsAt <= useNowAtDeadlines([event.endsAt]);
 
   const footer = published ? (
     <Button
@@ -92,13 +94,15 @@ function ManageEventPage({ event }) {
               onPress={() => navigation.navigate('ProductForm', { placeId, eventId, currency })}
             />
             {published && <DoorStaffList event={event} />}
-            <ListRow
-              icon="close-circle-outline"
-              title="Cancel event"
-              isDestructive
-              hasDivider={false}
-              onPress={() => cancelEvent.confirmAndMutate(CANCEL_QUESTION, { eventId })}
-            />
+            {!hasEnded && (
+              <ListRow
+                icon="close-circle-outline"
+                title="Cancel event"
+                isDestructive
+                hasDivider={false}
+                onPress={() => cancelEvent.confirmAndMutate(CANCEL_QUESTION, { eventId })}
+              />
+            )}
           </>
         )}
       </ScrollContent>

@@ -34,7 +34,7 @@ export function ReportsScreen() {
         buildAction('suspend', {
           icon: 'ban-outline',
           label: 'Suspend the account',
-          caption: hasContent && `Also removes the ${targetType}`,
+          caption: `${hasContent ? `Removes the ${targetType}, cancels` : 'Cancels'} their events and refunds their customers`,
         }),
       ],
     });

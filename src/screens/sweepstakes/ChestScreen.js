@@ -2,6 +2,8 @@ import { getChestPhase, getPrizeId, SECOND_MS } from '@rambla/domain';
 import { useEffect } from 'react';
 import { ChestImage, Sunburst } from '../../components/sweepstakes/ChestArtwork.js';
 import { ChestFooter } from '../../components/sweepstakes/ChestFooter.js';
+import { WithdrawButton } from '../../components/sweepstakes/WithdrawButton.js';
+import { EmptyView } from '../../components/ui/EmptyView.js';
 import { FigureCard } from '../../components/ui/FigureCard.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import { QueryView } from '../../components/ui/QueryView.js';
@@ -10,7 +12,8 @@ import { ScrollContent } from '../../components/ui/ScrollContent.js';
 import { CardSkeleton } from '../../components/ui/Skeleton.js';
 import { Column } from '../../components/ui/Stack.js';
 import { Text } from '../../components/ui/Text.js';
-import { useTapCount } from '../../hooks/sweepstakes/useChests.js';
+import { useUserId } from '../../hooks/auth/useSession.js';
+import { useDeleteChest, useTapCount } from '../../hooks/sweepstakes/useChests.js';
 import { useGiveaway, usePrizes } from '../../hooks/sweepstakes/useGiveaways.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -49,7 +52,11 @@ export function ChestScreen({ route }) {
 
   return (
     <ScreenLayout title="Treasure chest" isModal glowTone="accent">
-      <QueryView query={chestQuery} skeleton={<CardSkeleton aspectRatio={1} />}>
+      <QueryView
+        missing={<EmptyView icon="key-outline" tone="neutral" title="This chest was withdrawn" />}
+        query={chestQuery}
+        skeleton={<CardSkeleton aspectRatio={1} />}
+      >
         {(chest) => <ChestContent storedChest={chest} />}
       </QueryView>
     </ScreenLayout>
@@ -61,6 +68,10 @@ function ChestContent({ storedChest }) {
   const chest = { ...storedChest, phase: getChestPhase(storedChest, now) };
   const tapCount = useTapCount(chest);
   const hasWon = usePrizes().data?.some(({ id }) => id === getPrizeId('chest', chest.id));
+  const deleteChest = useDeleteChest();
+  const canWithdraw =
+    useUserId() === chest.creatorId &&
+    (chest.phase === 'scheduled' || (chest.phase === 'open' && tapCount === 0));
   const { status, message } = describeChest(chest, hasWon);
 
   useAnnouncement(`${status}. ${message}`);
@@ -70,8 +81,14 @@ function ChestContent({ storedChest }) {
     }
   }, [hasWon]);
 
+  const footer = canWithdraw ? (
+    <WithdrawButton mutation={deleteChest} input={{ chestId: chest.id }} />
+  ) : (
+    <ChestFooter chest={chest} hasWon={hasWon} />
+  );
+
   return (
-    <ScrollContent footer={<ChestFooter chest={chest} hasWon={hasWon} />}>
+    <ScrollContent footer={footer}>
       <Column gap="sm" align="center" hasGutter>
         <Sunburst size={ARTWORK_SIZE}>
           <ChestImage size={ARTWORK_SIZE * 0.65} isOpen={hasWon} />

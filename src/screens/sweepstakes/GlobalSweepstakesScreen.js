@@ -6,7 +6,7 @@ import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 /** The admin's tools for sweepstakes that belong to no place. */
 export function GlobalSweepstakesScreen({ navigation }) {
   return (
-    <ScreenLayout title="Global sweepstakes">
+    <ScreenLayout title="Global draws">
       <SweepstakeList
         scopeField="regionKey"
         scopeValues={[GLOBAL_REGION_KEY]}

@@ -2,7 +2,9 @@ import { SECOND_MS } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
 import { SweepstakeBadge } from '../../components/sweepstakes/SweepstakeRow.js';
 import { SweepstakeStatus } from '../../components/sweepstakes/SweepstakeStatus.js';
+import { WithdrawButton } from '../../components/sweepstakes/WithdrawButton.js';
 import { Button } from '../../components/ui/Button.js';
+import { EmptyView } from '../../components/ui/EmptyView.js';
 import { QueryView } from '../../components/ui/QueryView.js';
 import { FooterNote } from '../../components/ui/ScreenFooter.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
@@ -13,7 +15,12 @@ import { SummaryRow } from '../../components/ui/SummaryRow.js';
 import { Text } from '../../components/ui/Text.js';
 import { PhotoCard } from '../../components/ui/Thumbnail.js';
 import { useUserId } from '../../hooks/auth/useSession.js';
-import { useEnterSweepstake, useEntryCount, useGiveaway } from '../../hooks/sweepstakes/useGiveaways.js';
+import {
+  useDeleteSweepstake,
+  useEnterSweepstake,
+  useEntryCount,
+  useGiveaway,
+} from '../../hooks/sweepstakes/useGiveaways.js';
 import { useNow } from '../../hooks/useNow.js';
 import { DATE_TIME_FORMAT, formatPlaceTime, getDeviceTimeZone } from '../../utils/formatTime.js';
 
@@ -24,6 +31,8 @@ export function SweepstakeScreen({ route }) {
   const sweepstakeQuery = useGiveaway('sweepstakes', sweepstakeId);
   const entryCount = useEntryCount(sweepstakeId);
   const now = useNow(5 * SECOND_MS);
+  const userId = useUserId();
+  const deleteSweepstake = useDeleteSweepstake();
 
   function renderSweepstake(sweepstake) {
     const formatTime = (time) =>
@@ -32,6 +41,9 @@ export function SweepstakeScreen({ route }) {
       <>
         <FooterNote text="Entry is free. Apple and Google are not involved in this sweepstake." />
         {now < sweepstake.entryDeadline && <EntryButton sweepstake={sweepstake} entryCount={entryCount} />}
+        {sweepstake.creatorId === userId && sweepstake.status !== 'drawn' && entryCount === 0 && (
+          <WithdrawButton mutation={deleteSweepstake} input={{ sweepstakeId }} />
+        )}
       </>
     );
     return (
@@ -66,7 +78,11 @@ export function SweepstakeScreen({ route }) {
 
   return (
     <ScreenLayout title="Sweepstake">
-      <QueryView query={sweepstakeQuery} skeleton={<CardSkeleton aspectRatio={PHOTO_ASPECT_RATIO} />}>
+      <QueryView
+        missing={<EmptyView icon="gift-outline" tone="neutral" title="This sweepstake was withdrawn" />}
+        query={sweepstakeQuery}
+        skeleton={<CardSkeleton aspectRatio={PHOTO_ASPECT_RATIO} />}
+      >
         {renderSweepstake}
       </QueryView>
     </ScreenLayout>
