@@ -1,12 +1,24 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { Agent } = require('node:http');
+const NodeHttpRequest = require('xhr2');
 
-const XMLHttpRequest = require('xhr2');
+// The default agent reuses sockets that the emulator has closed.
+NodeHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
-/** Gives the app a working fetch and XMLHttpRequest, so that the Firebase SDK reaches the emulators. */
+/** Firestore sends GET requests with an empty body, about which xhr2 warns. */
+class XMLHttpRequest extends NodeHttpRequest {
+  send(body) {
+    super.send(body || null);
+  }
+}
+
+/**
+ * Gives the app a working fetch and XMLHttpRequest, so that the phone build of Firebase reaches the emulators.
+ * The Node build is no alternative: the emulator corrupts its gRPC stream (firebase/firebase-tools#8654).
+ */
 module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.fetch = fetch;
-    this.global.XMLHttpRequest = XMLHttpRequest;
+    Object.assign(this.global, { fetch, XMLHttpRequest });
   }
 };

@@ -9,23 +9,18 @@ import { enforceRateLimit } from './rateLimits.js';
  * authorizeCaller.js. `rateLimit` counts by caller, or by `ipAddress` for a public action.
  */
 export async function executeAction(context, action, { auth, ipAddress, input }) {
-  const caller = await authorizeCaller(context.db, auth, action);
-  const parsedInput = parseInput(action.schema, input);
-  if (action.rateLimit) {
-    await enforceRateLimit(
-      context,
-      `${action.handler.name}:${caller.userId ?? caller.displayId ?? ipAddress}`,
-      action.rateLimit,
-    );
-  }
-  return action.handler({ ...context, ...caller }, parsedInput);
-}
+  const { callers, schema, rateLimit, handler } = action;
+  const { data: parsedInput, error } = schema.safeParse(input);
+  const callerKey = callers.includes('public') ? ipAddress : auth?.uid;
+  const isCounted = rateLimit && callerKey && !error;
 
-function parseInput(schema, input) {
-  const result = schema.safeParse(input);
-  if (!result.success) {
-    const [issue] = result.error.issues;
+  const [caller] = await Promise.all([
+    authorizeCaller(context.db, auth, action),
+    isCounted && enforceRateLimit(context, `${handler.name}:${callerKey}`, rateLimit),
+  ]);
+  if (error) {
+    const [issue] = error.issues;
     throw new DomainError('invalid_input', { field: issue.path.join('.'), reason: issue.message });
   }
-  return result.data;
+  return handler({ ...context, ...caller }, parsedInput);
 }

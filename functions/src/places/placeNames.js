@@ -1,7 +1,7 @@
 import {
   filterWithinRadius,
-  listCoveringCellIds,
   listSearchPrefixes,
+  METERS_PER_DEGREE,
   normalizeSearchText,
   PLACE_RADIUS_METERS,
 } from '@rambla/domain';
@@ -14,12 +14,12 @@ export function buildNameFields(name) {
 
 /** Returns the places called `name`, ignoring case and accents, within PLACE_RADIUS_METERS of `point`. */
 export async function listSameNamePlaces(db, transaction, { name, point }) {
-  const cellIds = listCoveringCellIds(point, PLACE_RADIUS_METERS);
-  // A cell's diagonal is shorter than the radius, so it holds at most one place of a name.
+  // Few places of one name share a band of latitude this narrow, and one range costs less than a list of cells.
+  const radiusDegrees = PLACE_RADIUS_METERS / METERS_PER_DEGREE;
   const query = db
     .collection('places')
     .where('normalizedName', '==', normalizeSearchText(name))
-    .where('gridCellIds', 'array-contains-any', cellIds)
-    .limit(cellIds.length);
+    .where('lat', '>=', point.lat - radiusDegrees)
+    .where('lat', '<=', point.lat + radiusDegrees);
   return filterWithinRadius(await listDocuments(query, transaction), point, PLACE_RADIUS_METERS);
 }
