@@ -56,6 +56,19 @@ export function watchSweepstakes({ db }, { scopeField, scopeValues, rowLimit }, 
   );
 }
 
+/** Watches what the user has won in one giveaway, as a list of at most one. */
+export function watchOwnPrize({ db }, { userId, giveawayId }, observer) {
+  return watchDocuments(
+    query(
+      collection(db, 'prizes'),
+      where('winnerId', '==', userId),
+      where('giveawayId', '==', giveawayId),
+      limit(1),
+    ),
+    observer,
+  );
+}
+
 export function watchPrizes({ db }, { userId, rowLimit }, observer) {
   return watchDocuments(
     query(

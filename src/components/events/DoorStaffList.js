@@ -13,11 +13,7 @@ import { TextButton } from '../ui/TextButton.js';
 /** An event's door staff. They are chosen from the organiser's direct chats, since profiles cannot be searched. */
 export function DoorStaffList({ event: { id: eventId, organiserId, staffIds } }) {
   const [isChoosing, setIsChoosing] = useState(false);
-  const { data: conversations = [], hasMore, loadMore } = useConversations();
   const setDoorStaff = useSetDoorStaff();
-  const candidateIds = conversations
-    .map((conversation) => getOtherParticipantId(conversation, organiserId))
-    .filter((userId) => userId && !staffIds.includes(userId));
 
   function addStaff(userId) {
     setIsChoosing(false);
@@ -49,17 +45,31 @@ export function DoorStaffList({ event: { id: eventId, organiserId, staffIds } })
       )}
       {isChoosing && (
         <Sheet onClose={() => setIsChoosing(false)}>
-          <EmptyView
-            title="Choose from your chats"
-            message="To add someone else, exchange a message with them first."
-            isCompact
-          />
-          {candidateIds.map((userId) => (
-            <UserRow key={userId} userId={userId} onPress={() => addStaff(userId)} />
-          ))}
-          {hasMore && <TextButton label="Show older chats" onPress={loadMore} />}
+          <CandidateList organiserId={organiserId} staffIds={staffIds} onChoose={addStaff} />
         </Sheet>
       )}
+    </>
+  );
+}
+
+function CandidateList({ organiserId, staffIds, onChoose }) {
+  const { data: conversations = [], hasMore, loadMore } = useConversations();
+  const candidateIds = conversations
+    .map((conversation) => getOtherParticipantId(conversation, organiserId))
+    .filter((userId) => userId && !staffIds.includes(userId));
+
+  return (
+    <>
+      {' '}
+      <EmptyView
+        title="Choose from your chats"
+        message="To add someone else, exchange a message with them first."
+        isCompact
+      />
+      {candidateIds.map((userId) => (
+        <UserRow key={userId} userId={userId} onPress={() => onChoose(userId)} />
+      ))}
+      {hasMore && <TextButton label="Show older chats" onPress={loadMore} />}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ChestImage } from './ChestArtwork.js';
 import { useCurrentChest } from '../../hooks/sweepstakes/useChests.js';
-import { useSweepstakes } from '../../hooks/sweepstakes/useGiveaways.js';
+import { useLatestSweepstakes } from '../../hooks/sweepstakes/useGiveaways.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { formatCountdown } from '../../utils/formatTime.js';
@@ -20,7 +20,7 @@ export function GiveawayBanners({ placeId }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const chest = useCurrentChest(placeId);
-  const { data: sweepstakes = [] } = useSweepstakes('placeId', [placeId]);
+  const { data: sweepstakes = [] } = useLatestSweepstakes(placeId);
   const hasSeveral = sweepstakes.length > 1;
   const openSweepstakes = () =>
     hasSeveral
@@ -41,8 +41,8 @@ export function GiveawayBanners({ placeId }) {
       {sweepstakes.length > 0 && (
         <Banner
           leading={<IconDisc icon="gift-outline" tone="accent" />}
-          title={hasSeveral ? `${sweepstakes.length} sweepstakes` : 'Sweepstake'}
-          caption={sweepstakes[0].prize}
+          title={hasSeveral ? 'Sweepstakes' : 'Sweepstake'}
+          caption={hasSeveral ? `${sweepstakes[0].prize}, and more` : sweepstakes[0].prize}
           onPress={openSweepstakes}
         />
       )}

@@ -13,7 +13,6 @@ import { useLiveList } from '../useLiveQuery.js';
 import { useNowAtDeadlines } from '../useNow.js';
 import { useServiceQuery } from '../useServiceQuery.js';
 
-const PRESENT_PAGE_SIZE = 24;
 const NEARBY_PAGE_SIZE = 8;
 const PREVIEW_SIZE = 4;
 const COUNT_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
@@ -41,7 +40,7 @@ export function useLatestPresences(placeId) {
 
 /** The live list of who is at `placeId`, latest first, with its `totalCount`. */
 export function usePresences(placeId) {
-  const query = useLiveList('presences', watchPresences, { placeId }, { pageSize: PRESENT_PAGE_SIZE });
+  const query = useLiveList('presences', watchPresences, { placeId });
   const data = useActivePresences(query);
   const serverCount = usePresentCount(placeId, { isEnabled: query.hasMore });
   return { ...query, data, totalCount: query.hasMore ? serverCount : data?.length };

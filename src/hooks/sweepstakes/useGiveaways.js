@@ -6,6 +6,7 @@ import {
   saveSweepstake,
   watchGiveaway,
   watchOwnEntry,
+  watchOwnPrize,
   watchPrizes,
   watchSweepstakes,
 } from '../../services/giveaways.service.js';
@@ -34,6 +35,20 @@ export function useGiveaway(collectionName, giveawayId) {
 
 export function useSweepstakes(scopeField, scopeValues) {
   return useLiveList('sweepstakes', watchSweepstakes, { scopeField, scopeValues });
+}
+
+/** Two are enough to tell whether a place has none, one or several. */
+export function useLatestSweepstakes(placeId) {
+  return useLiveQuery(
+    'latestSweepstakes',
+    watchSweepstakes,
+    { scopeField: 'placeId', scopeValues: [placeId] },
+    { rowLimit: 2 },
+  );
+}
+
+export function useHasWon(giveawayId) {
+  return useLiveQuery('ownPrize', watchOwnPrize, { userId: useUserId(), giveawayId }).data?.length > 0;
 }
 
 export function useEntryCount(sweepstakeId) {

@@ -1,4 +1,4 @@
-import { getChestPhase, getPrizeId, SECOND_MS } from '@rambla/domain';
+import { getChestPhase, SECOND_MS } from '@rambla/domain';
 import { useEffect } from 'react';
 import { ChestImage, Sunburst } from '../../components/sweepstakes/ChestArtwork.js';
 import { ChestFooter } from '../../components/sweepstakes/ChestFooter.js';
@@ -14,7 +14,7 @@ import { Column } from '../../components/ui/Stack.js';
 import { Text } from '../../components/ui/Text.js';
 import { useUserId } from '../../hooks/auth/useSession.js';
 import { useDeleteChest, useTapCount } from '../../hooks/sweepstakes/useChests.js';
-import { useGiveaway, usePrizes } from '../../hooks/sweepstakes/useGiveaways.js';
+import { useGiveaway, useHasWon } from '../../hooks/sweepstakes/useGiveaways.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatCount } from '../../utils/formatText.js';
@@ -67,7 +67,7 @@ function ChestContent({ storedChest }) {
   const now = useNow(SECOND_MS);
   const chest = { ...storedChest, phase: getChestPhase(storedChest, now) };
   const tapCount = useTapCount(chest);
-  const hasWon = usePrizes().data?.some(({ id }) => id === getPrizeId('chest', chest.id));
+  const hasWon = useHasWon(chest.id);
   const deleteChest = useDeleteChest();
   const canWithdraw =
     useUserId() === chest.creatorId &&
