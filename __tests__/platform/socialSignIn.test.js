@@ -7,6 +7,7 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
   GoogleSignin: { configure: jest.fn(), hasPlayServices: jest.fn(), signOut: jest.fn(), signIn: jest.fn() },
 }));
 jest.mock('expo-apple-authentication', () => ({ signInAsync: jest.fn(), AppleAuthenticationScope: {} }));
+jest.mock('expo-constants', () => ({ expoConfig: { ios: { bundleIdentifier: 'app.rambla' } } }));
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: {},
   randomUUID: () => 'nonce',
@@ -52,4 +53,19 @@ test("cancelling Apple's dialog is not an error", async () => {
   signInAsync.mockRejectedValue({ code: 'ERR_REQUEST_CANCELED' });
 
   expect(await socialSignIn.requestIdToken('apple.com')).toBeNull();
+});
+
+test("an Apple user's access is revoked with a new authorization code, on iOS only", async () => {
+  signInAsync.mockResolvedValue({ authorizationCode: 'code' });
+  const sendRequest = jest.spyOn(globalThis, 'fetch').mockResolvedValue({ ok: true });
+  const currentUser = { providerData: [{ providerId: 'apple.com' }], getIdToken: async () => 'token' };
+
+  await socialSignIn.revokeAccess({ config: { apiKey: 'key' }, currentUser });
+
+  expect(sendRequest.mock.calls.map(([, { body }]) => JSON.parse(body))).toEqual(
+    Platform.select({
+      ios: [{ providerId: 'apple.com', tokenType: 'CODE', token: 'code', idToken: 'token' }],
+      android: [],
+    }),
+  );
 });

@@ -76,3 +76,15 @@ test('a new daily calendar is listed with its nightly price', async () => {
 
   expect(await screen.findByText('Café Lua · UYU 3,200 a night')).toBeOnTheScreen();
 });
+
+test('tapping a reminder opens its booking', async () => {
+  await bookSlot(customer, calendar, getMorningInDays(3));
+  const { reminders } = await launchApp({ user: customer });
+  await waitFor(() => expect(reminders.replaceAll).toHaveBeenLastCalledWith([expect.anything()]));
+  const [[{ route }]] = reminders.replaceAll.mock.lastCall;
+  const [openRoute] = reminders.subscribeToTaps.mock.lastCall;
+
+  openRoute(route);
+
+  expect(await screen.findByRole('button', { name: 'Cancel booking' })).toBeOnTheScreen();
+});

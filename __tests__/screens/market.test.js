@@ -105,3 +105,15 @@ test('a courier takes a job from open to delivered', async () => {
 
   expect(await screen.findByText('Delivered')).toBeOnTheScreen();
 });
+
+test('a payment that settles after the buyer has left the checkout empties the cart', async () => {
+  await openCartWith(user, product);
+  await payWith('Time out after charging');
+  await screen.findByText('Confirming your payment');
+  await pressButton('Back');
+  await screen.findByRole('button', { name: 'View cart' });
+
+  await runPaymentJobs(1);
+
+  expect(await screen.findByRole('button', { name: 'Add to cart' })).toBeOnTheScreen();
+});

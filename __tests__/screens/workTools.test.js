@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, selectTab, waitForTextRemoval } from '../support/app/interactions.js';
+import { launchApp } from '../support/app/launchApp.js';
+import { createUser, createUserWithRole } from '../support/factories/account.js';
+import { createSweepstake, createVenue } from '../support/factories/displays.js';
+import { readRecord, runAction } from '../support/server.js';
+
+test('an admin reinstates a suspended account', async () => {
+  const [admin, user] = await Promise.all([
+    createUserWithRole('admin'),
+    createUser({ displayName: 'Rafael' }),
+  ]);
+  await runAction(admin, 'setSuspension', { otherUserId: user.id, isSuspended: true });
+  await launchApp({ user: admin });
+  await selectTab('Profile');
+  await pressButton('Suspended');
+
+  await pressButton('Rafael');
+  await pressButton('Profile options');
+  await pressButton('Lift suspension');
+  await pressButton('Back');
+  await waitForTextRemoval('Rafael');
+
+  expect(await readRecord(`users/${user.id}`)).toMatchObject({ status: 'active' });
+});
+
+test('an operator withdraws a sweepstake that nobody has entered', async () => {
+  const venue = await createVenue();
+  const { sweepstakeId, prize } = await createSweepstake(venue);
+  await launchApp({ user: venue.operator, link: `rambla://places/${venue.place.id}` });
+  await pressButton(prize);
+
+  await pressButton('Withdraw');
+  await pressButton('Withdraw it');
+  await screen.findByText('Sweepstake withdrawn.');
+
+  expect(await readRecord(`sweepstakes/${sweepstakeId}`)).toBeNull();
+});
