@@ -7,9 +7,13 @@ const NO_FIREBASE = { regex: '^@?firebase(/|$)', message: 'Only src/services/ im
 const NO_SERVICES = { regex: '/services/', message: 'Screens and components reach services through hooks.' };
 const NO_VIEWS = { regex: '/(screens|components)/', message: 'Imports go screen -> hook -> service.' };
 const NO_REACT = { regex: '^(react|expo)|/(hooks|store)/', message: 'This layer must run without React.' };
+const NO_TOOLKIT_INDEX = {
+  regex: '^es-toolkit(/\\w+)?$',
+  message: 'Import one function, as in es-toolkit/array/chunk: an index slows the cold start.',
+};
 
 const restrictImports = (...patterns) => ({
-  'no-restricted-imports': ['error', { patterns: [NO_DEV, ...patterns] }],
+  'no-restricted-imports': ['error', { patterns: [NO_DEV, NO_TOOLKIT_INDEX, ...patterns] }],
 });
 
 const PROPERTIES_MISSING_IN_HERMES = [

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { recomputeHeatScores } from '../../functions/src/heat/recomputeHeatScores.js';
 import { getHeatStateRef } from '../../functions/src/heat/references.js';
 import { pressControl, selectTab } from '../support/app/interactions.js';

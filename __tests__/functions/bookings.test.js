@@ -1,7 +1,7 @@
 import { ACTIVE_BOOKING_STATUSES, hasOverlap, listTakenIntervals } from '@rambla/domain';
 import AsyncLock from 'async-lock';
-import { sortBy } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { range } from 'es-toolkit/math/range';
 import createRandom from 'seedrandom';
 import { closeDueBookings } from '../../functions/src/bookings/bookingChanges.js';
 import { createUser } from '../support/factories/account.js';

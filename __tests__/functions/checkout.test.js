@@ -1,5 +1,5 @@
 import AsyncLock from 'async-lock';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { createUser } from '../support/factories/account.js';
 import {
   buildCourierFulfilment,

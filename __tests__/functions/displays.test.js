@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { buildProfileInput, createUser } from '../support/factories/account.js';
 import { createDisplay, createVenue, pairDisplay } from '../support/factories/displays.js';
 import { createCheckIn, createPlace } from '../support/factories/places.js';

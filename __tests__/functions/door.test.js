@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { randomUUID } from 'node:crypto';
 import { createUser } from '../support/factories/account.js';
 import { buyTickets, createEvent } from '../support/factories/events.js';

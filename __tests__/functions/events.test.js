@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { syncEventTickets } from '../../functions/src/events/syncEventTickets.js';
 import * as ticketRefunds from '../../functions/src/events/ticketRefunds.js';
 import { createUser } from '../support/factories/account.js';

@@ -1,5 +1,5 @@
 import AsyncLock from 'async-lock';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { drawDueChests } from '../../functions/src/sweepstakes/chests.js';
 import { drawDueSweepstakes } from '../../functions/src/sweepstakes/sweepstakes.js';
 import { createUser } from '../support/factories/account.js';

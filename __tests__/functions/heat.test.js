@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '@rambla/domain';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import createRandom from 'seedrandom';
 import { recomputeHeatScores } from '../../functions/src/heat/recomputeHeatScores.js';
 import { createUser } from '../support/factories/account.js';

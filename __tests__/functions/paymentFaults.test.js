@@ -1,4 +1,5 @@
-import { range, sumBy } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import createRandom from 'seedrandom';
 import { orderPurchase } from '../../functions/src/market/orderPurchase.js';
 import { createUser } from '../support/factories/account.js';

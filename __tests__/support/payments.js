@@ -1,4 +1,5 @@
-import { sum, sumBy } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { randomUUID } from 'node:crypto';
 import { buildContext, listRecords } from './server.js';
 import { getTimeInHours } from './time.js';

@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
 import { utimesSync, watch } from 'node:fs';
 
 const DEBOUNCE_DELAY_MS = 500;

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import { TEST_CARDS } from './testCards.js';
 import { getDocument, getRequiredDocument } from '../../functions/src/core/documents.js';
 

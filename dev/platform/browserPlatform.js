@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { browserLocalPersistence } from 'firebase/auth';
 import { DateTimeInput } from './browser/DateTimeInput.js';
 import { imagePicker } from './browser/imagePicker.js';

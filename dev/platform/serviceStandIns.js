@@ -1,5 +1,5 @@
 import { formatMoney } from '@rambla/domain';
-import { asyncNoop } from 'es-toolkit/function';
+import { asyncNoop } from 'es-toolkit/function/asyncNoop';
 import { requestChoice } from '../../src/store/overlayStore.js';
 import { TEST_CARDS } from '../functions/testCards.js';
 import { PEOPLE } from '../seed/people.js';

@@ -1,5 +1,5 @@
 import { addToLocalDate, getLocalDate, getZonedTime } from '@rambla/domain';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { randomUUID } from 'node:crypto';
 import { buildPayment, TIME_ZONE } from './support.js';
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@rambla/domain';
-import { withTimeout } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 import { convertToPermissionStatus } from './permissions.js';

@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit/object';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { randomUUID } from 'expo-crypto';
 import { createPersistedStore, registerUserStore } from './stores.js';
 

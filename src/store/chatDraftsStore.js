@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { createPersistedStore, registerUserStore } from './stores.js';
 
 const EMPTY_DRAFT = { body: '', photoUrl: null, replyToId: null };

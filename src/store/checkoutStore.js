@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { randomUUID } from 'expo-crypto';
 import { createPersistedStore, registerUserStore } from './stores.js';
 

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@rambla/domain';
-import { sortBy, uniqBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { formatPlaceTime, TIME_FORMAT } from './formatTime.js';
 
 const LEAD_TIME_MS = 2 * HOUR_MS;

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { randomUUID } from 'node:crypto';
 import { buildPaymentFields } from '../payments.js';
 import { readRecord, runAction } from '../server.js';

@@ -1,5 +1,5 @@
 import { ACTIVE_BOOKING_STATUSES, OPEN_ORDER_STATUSES } from '@rambla/domain';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { listDocuments } from '../core/documents.js';
 import { getTicketTypesRef } from '../events/references.js';
 

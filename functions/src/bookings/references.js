@@ -1,5 +1,5 @@
 import { getMonthKey } from '@rambla/domain';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 export function getCalendarRef(db, calendarId) {
   return db.collection('calendars').doc(calendarId);

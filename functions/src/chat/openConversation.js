@@ -1,5 +1,5 @@
 import { DomainError, getDirectConversationId, hasBlockBetween } from '@rambla/domain';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import { randomUUID } from 'node:crypto';
 import { buildConversation } from './buildConversation.js';
 import { getConversationRef } from './references.js';

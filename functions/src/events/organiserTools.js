@@ -1,5 +1,6 @@
 import { DomainError, hasBlockBetween } from '@rambla/domain';
-import { difference, uniq } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { uniq } from 'es-toolkit/array/uniq';
 import { getEventRef } from './references.js';
 import { getAccountRef, getUserRef } from '../account/references.js';
 import { grantRole } from '../account/roles.js';

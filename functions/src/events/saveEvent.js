@@ -1,5 +1,5 @@
 import { DomainError } from '@rambla/domain';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { assertEventEditable } from './organiserTools.js';
 import { getEventRef, getTicketTypesRef } from './references.js';
 import { grantRole } from '../account/roles.js';

@@ -1,6 +1,6 @@
 import { canSellerChange, listSearchPrefixes, MINUTE_MS } from '@rambla/domain';
-import { pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { addEventNotification } from './organiserTools.js';
 import { getEventRef, getHeldTicketsQuery, getTicketRef } from './references.js';
 import { writeTicketRefunds } from './ticketRefunds.js';

@@ -5,7 +5,8 @@ import {
   listSearchPrefixes,
   TICKET_CODE_LENGTH,
 } from '@rambla/domain';
-import { range, sumBy } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { FieldValue } from 'firebase-admin/firestore';
 import { addEventNotification } from './organiserTools.js';
 import { getEventRef, getTicketTypesRef } from './references.js';

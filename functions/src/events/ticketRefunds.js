@@ -1,5 +1,5 @@
 import { DomainError } from '@rambla/domain';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { FieldValue } from 'firebase-admin/firestore';
 import { addEventNotification } from './organiserTools.js';
 import { getEventRef, getTicketRef, getTicketTypesRef } from './references.js';

@@ -1,5 +1,6 @@
 import { DomainError, MAX_GROUP_MEMBER_COUNT } from '@rambla/domain';
-import { union, without } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
 import { getGroupRef, getMembershipsRef } from './references.js';
 import { grantRole } from '../account/roles.js';
 import { getChatStateRef, getConversationRef } from '../chat/references.js';

@@ -5,7 +5,7 @@ import {
   RECENT_HEAT_WINDOW_MS,
   TOTAL_HEAT_WINDOW_MS,
 } from '@rambla/domain';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import { getHeatStateRef } from './references.js';
 import { updateRegions } from './regionSummaries.js';
 import { countDocuments, forEachDocument, getDocument } from '../core/documents.js';

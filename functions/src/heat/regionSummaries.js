@@ -1,5 +1,6 @@
-import { groupBy, orderBy } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { pick } from 'es-toolkit/object/pick';
 import { getRegionIndexRef, getRegionSummaryRef } from './references.js';
 import { getDocument, getRequiredDocument, listDocuments } from '../core/documents.js';
 import { getPlaceRef } from '../places/references.js';

@@ -1,5 +1,5 @@
 import { deriveOrderStatus, getOutstandingQty, OPEN_ORDER_STATUSES } from '@rambla/domain';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getDeliveryRef, getDestinationRef, getOrderRef, getProductRef } from './references.js';
 import { writeOrderProgress } from '../displays/orderProgress.js';

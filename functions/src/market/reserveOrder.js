@@ -6,8 +6,8 @@ import {
   HANDOVER_CODE_LENGTH,
   isEventOnSale,
 } from '@rambla/domain';
-import { groupBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { getDestinationRef, getHandoverRef, getProductRef } from './references.js';
 import { generateDigitCode } from '../core/crypto.js';
 import { getDocuments, getRequiredDocument } from '../core/documents.js';

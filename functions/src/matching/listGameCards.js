@@ -1,5 +1,5 @@
 import { computeMatchScore, hasBlockBetween, listSharedInterests } from '@rambla/domain';
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { getGameActionRef, getPlayerRef, isGameActionCurrent } from './references.js';
 import { getAccountRef } from '../account/references.js';
 import { getDocuments, listDocuments } from '../core/documents.js';

@@ -1,5 +1,5 @@
 import { DomainError, REPORT_COUNT_TO_HIDE_POST } from '@rambla/domain';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import { getReportId, getReportRef } from './references.js';
 import { REPORT_TARGETS } from './reportTargets.js';
 import { listReviewerIds } from './reviewers.js';

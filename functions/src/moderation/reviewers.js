@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { getRequiredDocument, listDocuments } from '../core/documents.js';
 import { getPlaceRef } from '../places/references.js';
 

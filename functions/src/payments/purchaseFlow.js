@@ -1,5 +1,5 @@
 import { addMilliseconds, DomainError, getPaymentId, SECOND_MS } from '@rambla/domain';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { getPaymentRef } from './references.js';
 import { getDocument, getRequiredDocument } from '../core/documents.js';
 import { runAndLogFailure } from '../core/jobs.js';

@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@rambla/domain';
-import { keyBy } from 'es-toolkit/array';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import { settlePayment } from './purchaseFlow.js';
 import { getPaymentRef } from './references.js';
 import { recordRefund, runRefundingTransaction } from './refunds.js';

@@ -1,5 +1,5 @@
 import { addMilliseconds, MINUTE_MS } from '@rambla/domain';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { getPaymentRef } from './references.js';
 import { processDueRecords, runAndLogFailure } from '../core/jobs.js';
 

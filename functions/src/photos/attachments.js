@@ -1,5 +1,6 @@
 import { DomainError, parsePhotoId } from '@rambla/domain';
-import { compact, difference } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
 import { getPhotoFileRef, getPhotoRef, PHOTO_SIZE_NAMES } from './references.js';
 import { getDocument } from '../core/documents.js';
 

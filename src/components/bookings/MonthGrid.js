@@ -1,5 +1,5 @@
 import { addToLocalDate, formatLocalDate, getWeekdayIndex, listLocalDates } from '@rambla/domain';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import { View } from 'react-native';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { LONG_DATE_FORMAT } from '../../utils/formatTime.js';

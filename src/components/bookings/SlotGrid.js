@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../theme/ThemeProvider.js';

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@rambla/domain';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import Animated, { SlideInUp, ZoomIn } from 'react-native-reanimated';

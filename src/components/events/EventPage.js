@@ -1,6 +1,6 @@
 import { isEventOnSale, MAX_TICKETS_PER_PURCHASE } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useState } from 'react';
 import { EventDetails } from './EventDetails.js';
 import { useStoredTickets, useTicketCheckout } from '../../hooks/events/useTickets.js';

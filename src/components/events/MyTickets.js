@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { groupBy, partition, unionBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { EventPoster, EventRow, POSTER_ASPECT_RATIO } from './EventPoster.js';
 import { useStoredTickets, useTicketHistory } from '../../hooks/events/useTickets.js';
 import { useNowAtDeadlines } from '../../hooks/useNow.js';

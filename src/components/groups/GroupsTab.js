@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { GroupRow } from './GroupRow.js';
 import { useGroupTree, useOwnMemberships } from '../../hooks/groups/useGroups.js';
 import { Button } from '../ui/Button.js';

@@ -1,6 +1,6 @@
 import { getDistanceMeters, sortByDistance } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { useState } from 'react';
 import { HeatScore } from './HeatScore.js';
 import { useAccount } from '../../hooks/auth/useSession.js';

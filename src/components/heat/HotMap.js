@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { useState } from 'react';
 import { HeatMarker } from './HeatMarker.js';
 import { HotPlaceCard } from './HotPlaceCard.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import { useCartStore } from '../../store/cartStore.js';
 import { formatCount } from '../../utils/formatText.js';
 import { Button } from '../ui/Button.js';

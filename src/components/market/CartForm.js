@@ -1,5 +1,5 @@
 import { computeOrderTotals, formatMoney, fulfilmentSchema } from '@rambla/domain';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useWatch } from 'react-hook-form';
 import { CartLineRow } from './CartLineRow.js';
 import { DestinationFields } from './DestinationFields.js';

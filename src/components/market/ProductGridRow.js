@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import { ProductPhoto } from './ProductPhoto.js';
 import { StockBadge } from './StockBadge.js';
 import { useUser } from '../../hooks/account/useProfile.js';

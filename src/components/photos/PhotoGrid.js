@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { Photo } from '../ui/Photo.js';
 import { Column, Row } from '../ui/Stack.js';

@@ -1,4 +1,5 @@
-import { chunk, partition } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { partition } from 'es-toolkit/array/partition';
 import { GRID_COLUMN_COUNT, PresenceGridRow } from './PresenceGridRow.js';
 import { useUserId } from '../../hooks/auth/useSession.js';
 import { useActiveCheckIn } from '../../hooks/checkIns/useCheckIns.js';

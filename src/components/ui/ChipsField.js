@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useController } from 'react-hook-form';
 import { Chip, ChipGroup } from './Chip.js';
 import { Field } from './Field.js';

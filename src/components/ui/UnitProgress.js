@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { ProgressBar } from './ProgressBar.js';
 import { Column, Row } from './Stack.js';
 

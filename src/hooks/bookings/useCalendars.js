@@ -1,5 +1,5 @@
 import { getMonthKey, listTakenIntervals } from '@rambla/domain';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import {
   saveCalendar,
   setDateBlocked,

@@ -1,6 +1,6 @@
 import { getOtherParticipantId } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import {
   answerChatRequest,
   openConversation,

@@ -1,5 +1,5 @@
 import { DISPLAY_HEARTBEAT_MINUTES, MINUTE_MS } from '@rambla/domain';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import {
   recordHeartbeat,
   renewPairCode,

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import { useEffect, useReducer } from 'react';
 
 /** Shows `items` in pages of `pageSize`, turning every `intervalMs`. Returns the current `pageItems` and their position. */

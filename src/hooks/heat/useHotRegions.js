@@ -1,7 +1,7 @@
 import { MINUTE_MS, sortByDistance } from '@rambla/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
-import { takeWhile } from 'es-toolkit/array';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { useState } from 'react';
 import { listActiveRegions, listHotPlaces } from '../../services/heat.service.js';
 import { usePlatform } from '../usePlatform.js';

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useEffect, useState } from 'react';
 import { actOnCard, listGameCards } from '../../services/matching.service.js';
 import { usePlatform } from '../usePlatform.js';

@@ -1,5 +1,5 @@
 import { createCalendarSchema, formatAmount } from '@rambla/domain';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { useWatch } from 'react-hook-form';
 import { DEFAULT_OPEN_PERIOD, OpenHoursField } from '../../components/bookings/OpenHoursField.js';
 import { MoneyField } from '../../components/payments/MoneyField.js';
