@@ -1,8 +1,12 @@
 import { syncEventTickets } from '../../functions/src/events/syncEventTickets.js';
 import { settleSuspensions } from '../../functions/src/moderation/settleSuspensions.js';
+import { createUser } from '../support/factories/account.js';
+import { bookSlot, getMorningInDays } from '../support/factories/bookings.js';
+import { buyTickets } from '../support/factories/events.js';
 import { createUsersOfEveryFeature } from '../support/factories/everyFeature.js';
+import { createOrder } from '../support/factories/market.js';
 import { getNetChargedCents } from '../support/payments.js';
-import { buildContext, readRecord, runAction } from '../support/server.js';
+import { buildContext, listRecords, readRecord, runAction } from '../support/server.js';
 
 let scenario;
 
@@ -36,4 +40,25 @@ test('a suspension that is lifted before the job runs changes nothing', async ()
   await settleSuspensions(buildContext());
 
   expect(await readProduct()).toMatchObject({ active: true });
+});
+
+describe('before the job runs', () => {
+  test('an order from the suspended seller is refused', async () => {
+    const checkout = createOrder(scenario.customer, [{ product: scenario.product, qty: 1 }]);
+
+    await expect(checkout).rejects.toMatchObject({ code: 'user_unavailable' });
+  });
+
+  test('a booking with the suspended provider is refused', async () => {
+    const checkout = bookSlot(scenario.customer, scenario.calendar, getMorningInDays(4));
+
+    await expect(checkout).rejects.toMatchObject({ code: 'user_unavailable' });
+  });
+
+  test('tickets of the suspended organiser are refunded, not issued', async () => {
+    const buyer = await createUser();
+
+    expect(await buyTickets(buyer, scenario.event)).toEqual([]);
+    expect(await listRecords('payments', { userId: buyer.id })).toMatchObject([{ refundedCents: 65_000 }]);
+  });
 });

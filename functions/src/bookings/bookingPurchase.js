@@ -9,13 +9,12 @@ import { getPlaceRef } from '../places/references.js';
 
 const REQUEST_TTL_MS = DAY_MS;
 
-async function reserveBooking({ db, userId, now }, transaction, input, paymentId) {
+async function reserveBooking({ db, userId, now }, transaction, { input, paymentId, records: [calendar] }) {
   const { calendarId, mode, selection } = input;
-  const calendar = await getRequiredDocument(transaction, getCalendarRef(db, calendarId));
-  const { ownerId: providerId, placeId, kind, title, timeZone, currency } = calendar;
-  if (!calendar.active || !calendar.bookingModes.includes(mode)) {
+  if (!calendar?.active || !calendar.bookingModes.includes(mode)) {
     throw new DomainError('time_not_offered');
   }
+  const { ownerId: providerId, placeId, kind, title, timeZone, currency } = calendar;
   const period = resolveSelection(calendar, selection, now);
   const { interval, dates } = period;
   const availabilityRefs = getAvailabilityRefs(db, { calendarId, dates });
@@ -67,11 +66,12 @@ function getRequestExpiry({ start, end }, now) {
 export const bookingPurchase = {
   name: 'booking',
   getLockKey: ({ calendarId }) => calendarId,
+  listReservationRefs: (db, { calendarId }) => [getCalendarRef(db, calendarId)],
   reserveInventory: reserveBooking,
+  listSettlementRefs: (db, { purchaseId }) => [getBookingRef(db, purchaseId)],
 
-  async confirmPurchase(context, transaction, payment) {
-    const bookingRef = getBookingRef(context.db, payment.purchaseId);
-    const booking = await getRequiredDocument(transaction, bookingRef);
+  async confirmPurchase(context, transaction, { records: [booking] }) {
+    const bookingRef = getBookingRef(context.db, booking.id);
     const isRequest = booking.mode === 'request';
     if (isRequest) {
       transaction.update(bookingRef, { status: 'requested', dueAt: getRequestExpiry(booking, context.now) });
@@ -85,10 +85,9 @@ export const bookingPurchase = {
     });
   },
 
-  async releaseInventory({ db }, transaction, payment) {
-    const bookingRef = getBookingRef(db, payment.purchaseId);
-    releaseInterval(db, transaction, await getRequiredDocument(transaction, bookingRef));
-    transaction.delete(bookingRef);
+  releaseInventory({ db }, transaction, { records: [booking] }) {
+    releaseInterval(db, transaction, booking);
+    transaction.delete(getBookingRef(db, booking.id));
   },
 };
 

@@ -2,16 +2,19 @@ import { DomainError, findSlot, getLocalDate, hasOverlap } from '@rambla/domain'
 import { getCalendarRef } from './references.js';
 import { grantRole } from '../account/roles.js';
 import { assertOwner } from '../core/assertOwner.js';
-import { getDocument, getRequiredDocument } from '../core/documents.js';
+import { getRequiredDocument, getRequiredDocuments } from '../core/documents.js';
 import { getPlaceRef } from '../places/references.js';
 
 /** Creates or edits a calendar. Its place and kind are fixed, and no booking changes. */
 export async function saveCalendar({ db, userId, now }, { calendarId, placeId, ...details }) {
-  const { currency, timeZone } = await getRequiredDocument(db, getPlaceRef(db, placeId));
   const calendarRef = getCalendarRef(db, calendarId);
 
   await db.runTransaction(async (transaction) => {
-    const calendar = await getDocument(transaction, calendarRef);
+    const [{ currency, timeZone }, calendar] = await getRequiredDocuments(
+      transaction,
+      [getPlaceRef(db, placeId)],
+      [calendarRef],
+    );
     if (!calendar) {
       transaction.create(calendarRef, {
         ...details,

@@ -11,8 +11,10 @@ const ERASED_CONTENT = { body: '', photoUrl: null, replyToId: null, isDeleted: t
 export async function deleteMessage(context, { messageId }) {
   const { db, userId } = context;
   const message = await getRequiredDocument(db, getMessageRef(db, messageId));
-  const group = await getDocument(db, getGroupRef(db, message.conversationId));
-  assertOwner(userId, message.senderId, group?.hostId);
+  if (message.senderId !== userId) {
+    const group = await getDocument(db, getGroupRef(db, message.conversationId));
+    assertOwner(userId, group?.hostId);
+  }
   await eraseMessage(context, messageId);
 }
 

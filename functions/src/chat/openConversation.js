@@ -5,20 +5,24 @@ import { buildConversation } from './buildConversation.js';
 import { getConversationRef } from './references.js';
 import { getPermittedState } from './relationships.js';
 import { getAccountRef, getUserRef } from '../account/references.js';
-import { getDocument, getRequiredDocument } from '../core/documents.js';
+import { getDocument, getRequiredDocuments } from '../core/documents.js';
 
 /** Returns the caller's direct conversation with `otherUserId`, which it starts if their relationship allows. */
 export async function openConversation(context, { otherUserId }) {
   const { db, userId } = context;
-  const [account, otherUser] = await Promise.all([
-    getRequiredDocument(db, getAccountRef(db, userId)),
-    getRequiredDocument(db, getUserRef(db, otherUserId)),
-  ]);
+  const conversationRef = getConversationRef(db, getDirectConversationId(userId, otherUserId));
+  const [account, otherUser, existingConversation] = await getRequiredDocuments(
+    db,
+    [getAccountRef(db, userId), getUserRef(db, otherUserId)],
+    [conversationRef],
+  );
   if (otherUserId === userId || otherUser.status !== 'active' || hasBlockBetween(account, otherUserId)) {
     throw new DomainError('user_unavailable');
   }
+  if (existingConversation?.state === 'open') {
+    return { conversationId: conversationRef.id };
+  }
   const permittedState = await getPermittedState(context, account, otherUserId);
-  const conversationRef = getConversationRef(db, getDirectConversationId(userId, otherUserId));
   const participantIds = [userId, otherUserId];
 
   await db.runTransaction(async (transaction) => {

@@ -1,6 +1,6 @@
 import { addMilliseconds, DAY_MS, sliceGraphemes } from '@rambla/domain';
 import { getChatStateRef, getConversationRef, getMessageRef } from './references.js';
-import { getDocument, getRequiredDocument } from '../core/documents.js';
+import { getDocuments, getRequiredDocument } from '../core/documents.js';
 import { attachPhoto, getPhoto, isPhotoAttachable } from '../photos/attachments.js';
 
 const PREVIEW_LENGTH = 100;
@@ -18,10 +18,7 @@ export function processMessage({ db, now }, { messageId }) {
   const markerRef = db.collection('processedMessages').doc(messageId);
 
   return db.runTransaction(async (transaction) => {
-    const [message, marker] = await Promise.all([
-      getDocument(transaction, messageRef),
-      getDocument(transaction, markerRef),
-    ]);
+    const [message, marker] = await getDocuments(transaction, [messageRef, markerRef]);
     if (!message || marker) {
       return;
     }

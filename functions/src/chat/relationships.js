@@ -2,7 +2,7 @@ import { getDistanceMeters, isPresenceActive, NEARBY_RADIUS_METERS } from '@ramb
 import { Filter } from 'firebase-admin/firestore';
 import { getAccountRef } from '../account/references.js';
 import { getVisitorRef } from '../checkIns/visitors.js';
-import { getDocument, getRequiredDocument, listDocuments } from '../core/documents.js';
+import { getRequiredDocuments, listDocuments } from '../core/documents.js';
 
 const MAX_CHECKED_GROUP_COUNT = 200;
 
@@ -11,10 +11,11 @@ async function isInCallerPeople({ db, now }, { lastCheckIn }, otherUserId) {
   if (!isPresenceActive(lastCheckIn, now)) {
     return false;
   }
-  const [visitor, { lastCheckIn: otherCheckIn }] = await Promise.all([
-    getDocument(db, getVisitorRef(db, lastCheckIn.placeId, otherUserId)),
-    getRequiredDocument(db, getAccountRef(db, otherUserId)),
-  ]);
+  const [{ lastCheckIn: otherCheckIn }, visitor] = await getRequiredDocuments(
+    db,
+    [getAccountRef(db, otherUserId)],
+    [getVisitorRef(db, lastCheckIn.placeId, otherUserId)],
+  );
   const isOtherVisible = isPresenceActive(otherCheckIn, now) && !otherCheckIn.isPrivate;
   return (
     visitor !== null ||

@@ -34,12 +34,19 @@ export async function getDocument(reader, documentRef) {
   return record;
 }
 
+/** Like getDocuments for `requiredRefs` and then `optionalRefs`. It throws `not_found` if a required one is missing. */
+export async function getRequiredDocuments(reader, requiredRefs, optionalRefs = []) {
+  const records = await getDocuments(reader, [...requiredRefs, ...optionalRefs]);
+  const missingRef = requiredRefs.find((_documentRef, index) => !records[index]);
+  if (missingRef) {
+    throw new DomainError('not_found', { collection: missingRef.parent.id, id: missingRef.id });
+  }
+  return records;
+}
+
 /** Returns the record at `documentRef`, or throws `not_found`. */
 export async function getRequiredDocument(reader, documentRef) {
-  const record = await getDocument(reader, documentRef);
-  if (!record) {
-    throw new DomainError('not_found', { collection: documentRef.parent.id, id: documentRef.id });
-  }
+  const [record] = await getRequiredDocuments(reader, [documentRef]);
   return record;
 }
 

@@ -2,7 +2,7 @@ import { DomainError, hasBlockBetween, HOUR_MS, OPEN_ORDER_STATUSES } from '@ram
 import { FieldValue } from 'firebase-admin/firestore';
 import { getAccountRef } from '../account/references.js';
 import { assertOwner } from '../core/assertOwner.js';
-import { getDocuments, getRequiredDocument } from '../core/documents.js';
+import { getDocuments, getRequiredDocument, getRequiredDocuments } from '../core/documents.js';
 import { enforceRateLimit } from '../core/rateLimits.js';
 import { addOrderNotification, writeDeliveryState, writeOrder } from '../market/orderWrites.js';
 import { getHandoverRef, getOrderRef } from '../market/references.js';
@@ -24,14 +24,17 @@ async function runDeliveryStep({ db, userId }, { orderId, callerField, expectedS
 
 /** Accepting reveals the buyer's address, so a block between the two closes the job to the courier. */
 export async function acceptDelivery(context, { orderId }) {
-  const account = await getRequiredDocument(context.db, getAccountRef(context.db, context.userId));
+  const { db, userId } = context;
 
-  await context.db.runTransaction(async (transaction) => {
-    const order = await getRequiredDocument(transaction, getOrderRef(context.db, orderId));
+  await db.runTransaction(async (transaction) => {
+    const [account, order] = await getRequiredDocuments(transaction, [
+      getAccountRef(db, userId),
+      getOrderRef(db, orderId),
+    ]);
     if (order.deliveryStatus !== 'open' || hasBlockBetween(account, order.buyerId)) {
       throw new DomainError('delivery_not_open');
     }
-    writeDeliveryState(context, transaction, orderId, { status: 'accepted', courierId: context.userId });
+    writeDeliveryState(context, transaction, orderId, { status: 'accepted', courierId: userId });
   });
 }
 

@@ -1,5 +1,5 @@
 import { countOrderUnits, DELIVERY_RADIUS_METERS, getDistanceMeters, getGridCellId } from '@rambla/domain';
-import { getRequiredDocument } from '../core/documents.js';
+import { getRequiredDocuments } from '../core/documents.js';
 import { writeDeliveryState } from '../market/orderWrites.js';
 import { getDeliveryRef, getDestinationRef } from '../market/references.js';
 import { getPlaceRef } from '../places/references.js';
@@ -10,8 +10,10 @@ const TRIP_ROUNDING_METERS = 100;
 /** It reads and then writes: call it before the transaction's first write. */
 export async function openDeliveryJob(context, transaction, order) {
   const { db } = context;
-  const place = await getRequiredDocument(db, getPlaceRef(db, order.placeId));
-  const { point } = await getRequiredDocument(transaction, getDestinationRef(db, order.id));
+  const [place, { point }] = await getRequiredDocuments(transaction, [
+    getPlaceRef(db, order.placeId),
+    getDestinationRef(db, order.id),
+  ]);
 
   transaction.create(getDeliveryRef(db, order.id), {
     orderId: order.id,

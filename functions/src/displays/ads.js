@@ -1,5 +1,5 @@
 import { DomainError } from '@rambla/domain';
-import { getOperatedDisplay } from './operators.js';
+import { getOperatedDisplay, getOperatedPlace } from './operators.js';
 import { convertPeriod } from '../core/convertPeriod.js';
 import { getDocument, getRequiredDocument } from '../core/documents.js';
 import { replacePhotos } from '../photos/attachments.js';
@@ -26,8 +26,8 @@ export async function saveAd(context, { adId, photoUrl, ...details }) {
 }
 
 export async function deleteAd(context, { adId }) {
-  const { displayId } = await getRequiredDocument(context.db, getAdRef(context.db, adId));
-  await getOperatedDisplay(context, displayId);
+  const { placeId } = await getRequiredDocument(context.db, getAdRef(context.db, adId));
+  await getOperatedPlace(context, placeId);
   await eraseAd(context, adId);
 }
 

@@ -1,11 +1,10 @@
 import { DomainError, hasBlockBetween } from '@rambla/domain';
-import { difference } from 'es-toolkit/array/difference';
 import { uniq } from 'es-toolkit/array/uniq';
 import { getEventRef } from './references.js';
 import { getAccountRef, getUserRef } from '../account/references.js';
 import { grantRole } from '../account/roles.js';
 import { assertOwner } from '../core/assertOwner.js';
-import { getRequiredDocument } from '../core/documents.js';
+import { getRequiredDocument, getRequiredDocuments } from '../core/documents.js';
 import { addNotification } from '../notifications/addNotification.js';
 
 export function assertEventEditable(userId, event) {
@@ -29,7 +28,7 @@ async function changeOwnEvent({ db, userId }, eventId, getChanges) {
   await db.runTransaction(async (transaction) => {
     const event = await getRequiredDocument(transaction, eventRef);
     assertEventEditable(userId, event);
-    transaction.update(eventRef, await getChanges(transaction, event));
+    transaction.update(eventRef, getChanges(transaction, event));
   });
 }
 
@@ -49,11 +48,13 @@ export function cancelEvent(context, { eventId }) {
 
 export async function setDoorStaff(context, { eventId, staffIds }) {
   const { db, userId } = context;
-  const account = await getRequiredDocument(db, getAccountRef(db, userId));
+  const [account, ...staff] = await getRequiredDocuments(db, [
+    getAccountRef(db, userId),
+    ...uniq(staffIds).map((staffId) => getUserRef(db, staffId)),
+  ]);
 
-  return changeOwnEvent(context, eventId, async (transaction, event) => {
-    for (const staffId of difference(uniq(staffIds), event.staffIds)) {
-      const { status } = await getRequiredDocument(db, getUserRef(db, staffId));
+  return changeOwnEvent(context, eventId, (transaction, event) => {
+    for (const { id: staffId, status } of staff.filter(({ id }) => !event.staffIds.includes(id))) {
       if (status !== 'active' || hasBlockBetween(account, staffId)) {
         throw new DomainError('user_unavailable');
       }

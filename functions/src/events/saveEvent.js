@@ -4,14 +4,13 @@ import { assertEventEditable } from './organiserTools.js';
 import { getEventRef, getTicketTypesRef } from './references.js';
 import { grantRole } from '../account/roles.js';
 import { convertPeriod } from '../core/convertPeriod.js';
-import { getDocument, getRequiredDocument, listDocuments } from '../core/documents.js';
+import { getRequiredDocuments, listDocuments } from '../core/documents.js';
 import { replacePhotos } from '../photos/attachments.js';
 import { getPlaceRef } from '../places/references.js';
 
 /** Creates a draft, or edits an event. After an edit, syncEventTickets updates the tickets and tells their holders. */
 export async function saveEvent(context, { eventId, placeId, ticketTypes, attractions, ...details }) {
   const { db, userId, now } = context;
-  const place = await getRequiredDocument(db, getPlaceRef(db, placeId));
   const eventRef = getEventRef(db, eventId);
   const fields = {
     ...convertPeriod(details),
@@ -19,14 +18,14 @@ export async function saveEvent(context, { eventId, placeId, ticketTypes, attrac
   };
 
   await db.runTransaction(async (transaction) => {
-    const event = await getDocument(transaction, eventRef);
+    const [place, event] = await getRequiredDocuments(transaction, [getPlaceRef(db, placeId)], [eventRef]);
     if (event) {
       assertEventEditable(userId, event);
     }
     if (fields.endsAt <= now) {
       throw new DomainError('time_in_past');
     }
-    const storedTypes = await listDocuments(getTicketTypesRef(db, eventId), transaction);
+    const storedTypes = event ? await listDocuments(getTicketTypesRef(db, eventId), transaction) : [];
     await replacePhotos(context, transaction, {
       previousUrls: [event?.photoUrl],
       nextUrls: [fields.photoUrl],

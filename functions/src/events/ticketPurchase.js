@@ -13,16 +13,24 @@ import { getEventRef, getTicketTypesRef } from './references.js';
 import { buildEventCopy } from './syncEventTickets.js';
 import { getUserRef } from '../account/references.js';
 import { generateBase32Code } from '../core/crypto.js';
-import { getDocuments, getRequiredDocument } from '../core/documents.js';
 import { formatMailTime } from '../mail/formatMailTime.js';
 import { addMail } from '../mail/outbox.js';
-import { assertPayeeActive } from '../payments/assertPayeeActive.js';
 import { runPurchase } from '../payments/purchaseFlow.js';
 import { recordRefund } from '../payments/refunds.js';
 
-async function reserveTickets({ db, now }, transaction, { eventId, lines }) {
-  const typeRefs = lines.map(({ ticketTypeId }) => getTicketTypesRef(db, eventId).doc(ticketTypeId));
-  const [event, ...ticketTypes] = await getDocuments(transaction, [getEventRef(db, eventId), ...typeRefs]);
+function listReservationRefs(db, { eventId, lines }) {
+  return [
+    getEventRef(db, eventId),
+    ...lines.map(({ ticketTypeId }) => getTicketTypesRef(db, eventId).doc(ticketTypeId)),
+  ];
+}
+
+function listSettlementRefs(db, { purchaseId, userId, payees: [organiser] }) {
+  return [getEventRef(db, purchaseId), getUserRef(db, userId), getUserRef(db, organiser.userId)];
+}
+
+function reserveTickets({ db, now }, transaction, { input: { eventId, lines }, records }) {
+  const [event, ...ticketTypes] = records;
   if (!isEventOnSale(event, now) || ticketTypes.includes(null)) {
     throw new DomainError('event_not_on_sale');
   }
@@ -32,7 +40,7 @@ async function reserveTickets({ db, now }, transaction, { eventId, lines }) {
     if (sold + qty > quantity) {
       throw new DomainError('sold_out', { ticketTypeName: name, remainingCount: quantity - sold });
     }
-    transaction.update(typeRefs[index], { sold: sold + qty });
+    transaction.update(getTicketTypesRef(db, eventId).doc(ticketTypeId), { sold: sold + qty });
     return { ticketTypeId, ticketTypeName: name, priceCents, qty };
   });
 
@@ -44,7 +52,7 @@ async function reserveTickets({ db, now }, transaction, { eventId, lines }) {
   return { purchaseId: eventId, currency: event.currency, payees: [payee], details: { lines: soldLines } };
 }
 
-function releaseTickets({ db }, transaction, { purchaseId: eventId, details }) {
+function releaseTickets({ db }, transaction, { payment: { purchaseId: eventId, details } }) {
   for (const { ticketTypeId, qty } of details.lines) {
     transaction.update(getTicketTypesRef(db, eventId).doc(ticketTypeId), {
       sold: FieldValue.increment(-qty),
@@ -53,14 +61,11 @@ function releaseTickets({ db }, transaction, { purchaseId: eventId, details }) {
 }
 
 /** Tickets exist only once they are paid, so no code is ever valid without its payment. */
-async function issueTickets(context, transaction, payment) {
+function issueTickets(context, transaction, { payment, records: [event, holder, organiser] }) {
   const { db } = context;
-  const [event, holder] = await getDocuments(transaction, [
-    getEventRef(db, payment.purchaseId),
-    getUserRef(db, payment.userId),
-  ]);
-  if (event.isCancelled) {
-    releaseTickets(context, transaction, payment);
+  // The next minute job cancels the events of a suspended or deleted organiser.
+  if (event.isCancelled || organiser.status !== 'active') {
+    releaseTickets(context, transaction, { payment });
     recordRefund(context, transaction, { payment, payees: payment.payees });
     addEventNotification(context, transaction, { event, recipientId: holder.id, type: 'event_cancelled' });
     return;
@@ -107,14 +112,13 @@ function buildReceipt({ title, placeName, startsAt, timeZone }, { userId, detail
 export const ticketPurchase = {
   name: 'tickets',
   getLockKey: ({ eventId }) => eventId,
+  listReservationRefs,
   reserveInventory: reserveTickets,
+  listSettlementRefs,
   confirmPurchase: issueTickets,
   releaseInventory: releaseTickets,
 };
 
-export async function buyTickets(context, input) {
-  // Checked outside the reservation, for which all buyers of the event queue.
-  const { organiserId } = await getRequiredDocument(context.db, getEventRef(context.db, input.eventId));
-  await assertPayeeActive(context.db, organiserId);
+export function buyTickets(context, input) {
   return runPurchase(context, ticketPurchase, input);
 }

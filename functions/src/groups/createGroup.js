@@ -3,18 +3,18 @@ import { assignHost, loadMembership, writeMembership } from './memberships.js';
 import { getGroupRef } from './references.js';
 import { buildGroupConversation } from '../chat/buildConversation.js';
 import { getConversationRef } from '../chat/references.js';
-import { getDocument, getRequiredDocument } from '../core/documents.js';
+import { getRequiredDocuments } from '../core/documents.js';
 import { getPlaceRef } from '../places/references.js';
 
 const ROOT = { depth: 0, treePath: '' };
 
 export async function createGroup(context, { groupId, placeId, parentId, name, description, privacy }) {
   const { db, userId, now } = context;
-  await getRequiredDocument(db, getPlaceRef(db, placeId));
   const groupRef = getGroupRef(db, groupId);
 
   await db.runTransaction(async (transaction) => {
-    if (await getDocument(transaction, groupRef)) {
+    const [, existingGroup] = await getRequiredDocuments(transaction, [getPlaceRef(db, placeId)], [groupRef]);
+    if (existingGroup) {
       return;
     }
     const parent = parentId ? await loadParent(context, transaction, { placeId, parentId }) : ROOT;

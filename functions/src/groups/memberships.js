@@ -4,16 +4,16 @@ import { without } from 'es-toolkit/array/without';
 import { getGroupRef, getMembershipsRef } from './references.js';
 import { grantRole } from '../account/roles.js';
 import { getChatStateRef, getConversationRef } from '../chat/references.js';
-import { getDocument, getRequiredDocument } from '../core/documents.js';
+import { getRequiredDocuments } from '../core/documents.js';
 import { addNotification } from '../notifications/addNotification.js';
 
 /** Reads a group, with the `memberIds` of its conversation, and the membership of `userId` in it or null. */
 export async function loadMembership(db, transaction, { groupId, userId }) {
-  const [group, { memberIds, messageCount }, membership] = await Promise.all([
-    getRequiredDocument(transaction, getGroupRef(db, groupId)),
-    getRequiredDocument(transaction, getConversationRef(db, groupId)),
-    getDocument(transaction, getMembershipsRef(db, groupId).doc(userId)),
-  ]);
+  const [group, { memberIds, messageCount }, membership] = await getRequiredDocuments(
+    transaction,
+    [getGroupRef(db, groupId), getConversationRef(db, groupId)],
+    [getMembershipsRef(db, groupId).doc(userId)],
+  );
   return { group: { ...group, memberIds, messageCount }, membership };
 }
 

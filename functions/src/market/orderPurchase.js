@@ -6,8 +6,7 @@ import {
   writeOrder,
 } from './orderWrites.js';
 import { getDestinationRef, getHandoverRef, getOrderRef } from './references.js';
-import { reserveOrder } from './reserveOrder.js';
-import { getRequiredDocument } from '../core/documents.js';
+import { listReservationRefs, reserveOrder } from './reserveOrder.js';
 import { addMail } from '../mail/outbox.js';
 import { runPurchase } from '../payments/purchaseFlow.js';
 
@@ -30,10 +29,11 @@ function buildReceipt({ buyerId, number, items, feeCents, totalCents, currency }
 export const orderPurchase = {
   name: 'order',
   getLockKey: ({ placeId }) => placeId,
+  listReservationRefs,
   reserveInventory: reserveOrder,
+  listSettlementRefs: (db, { purchaseId }) => [getOrderRef(db, purchaseId)],
 
-  async confirmPurchase(context, transaction, payment) {
-    const order = await getRequiredDocument(transaction, getOrderRef(context.db, payment.purchaseId));
+  confirmPurchase(context, transaction, { payment, records: [order] }) {
     // The buyer cancelled while the outcome was unknown.
     if (order.status === 'cancelled') {
       refundOutstandingUnits(context, transaction, { order, payment });
@@ -44,8 +44,7 @@ export const orderPurchase = {
     addMail(context, transaction, buildReceipt(order));
   },
 
-  async releaseInventory({ db }, transaction, payment) {
-    const order = await getRequiredDocument(transaction, getOrderRef(db, payment.purchaseId));
+  releaseInventory({ db }, transaction, { records: [order] }) {
     returnOutstandingStock(db, transaction, order);
     [getOrderRef, getDestinationRef, getHandoverRef].forEach((getRef) =>
       transaction.delete(getRef(db, order.id)),

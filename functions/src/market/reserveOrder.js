@@ -61,18 +61,24 @@ async function createCourierDocuments(db, transaction, { orderId, placeId, desti
   transaction.create(getHandoverRef(db, orderId), { code: generateDigitCode(HANDOVER_CODE_LENGTH) });
 }
 
+function getOrderCounterRef(db, placeId) {
+  return db.collection('orderCounters').doc(placeId);
+}
+
+export function listReservationRefs(db, { placeId, lines }) {
+  return [
+    getOrderCounterRef(db, placeId),
+    ...mergeLines(lines).map(({ productId }) => getProductRef(db, productId)),
+  ];
+}
+
 /** Takes the stock and creates the order as `pending_payment`, with titles and prices as sold. */
-export async function reserveOrder({ db, userId, now }, transaction, input, paymentId) {
+export async function reserveOrder({ db, userId, now }, transaction, { input, paymentId, records }) {
   const { placeId, fulfilment } = input;
   const { delivery, note, destination } = fulfilment;
-  const mergedLines = mergeLines(input.lines);
-  const counterRef = db.collection('orderCounters').doc(placeId);
-  const [counter, ...products] = await getDocuments(transaction, [
-    counterRef,
-    ...mergedLines.map(({ productId }) => getProductRef(db, productId)),
-  ]);
+  const [counter, ...products] = records;
 
-  const lines = mergedLines.map(({ qty }, index) => ({ product: products[index], qty }));
+  const lines = mergeLines(input.lines).map(({ qty }, index) => ({ product: products[index], qty }));
   const { sellerId, currency } = products[0] ?? {};
   lines.forEach((line) => assertPurchasable(line, { placeId, sellerId, delivery }));
   const eventProducts = products.filter(({ eventId }) => eventId);
@@ -87,7 +93,7 @@ export async function reserveOrder({ db, userId, now }, transaction, input, paym
   if (destination) {
     await createCourierDocuments(db, transaction, { orderId: orderRef.id, placeId, destination });
   }
-  transaction.set(counterRef, { number });
+  transaction.set(getOrderCounterRef(db, placeId), { number });
   lines.forEach(({ product, qty }) =>
     transaction.update(getProductRef(db, product.id), { stock: product.stock - qty }),
   );

@@ -1,8 +1,18 @@
 import { DomainError, getGameEligibility } from '@rambla/domain';
 import { getPlayerRef } from './references.js';
 import { getAccountRef, getUserRef } from '../account/references.js';
-import { getRequiredDocument, listDocuments, writeInBatches } from '../core/documents.js';
+import {
+  getRequiredDocument,
+  getRequiredDocuments,
+  listDocuments,
+  writeInBatches,
+} from '../core/documents.js';
 import { getPlaceRef } from '../places/references.js';
+
+/** Lists `user` in the region of `place`, where they last checked in visibly at `activeAt`. */
+export function writePlayer(db, transaction, { user, place: { regionKey, regionName }, activeAt }) {
+  transaction.set(getPlayerRef(db, user.id), { regionKey, regionName, interests: user.interests, activeAt });
+}
 
 /** Derives the caller's player document from their settings, profile and last visible check-in. */
 export function syncPlayer({ db, userId }) {
@@ -14,22 +24,16 @@ export function syncPlayer({ db, userId }) {
     .limit(1);
 
   return db.runTransaction(async (transaction) => {
-    const [account, user, [checkIn]] = await Promise.all([
-      getRequiredDocument(transaction, getAccountRef(db, userId)),
-      getRequiredDocument(transaction, getUserRef(db, userId)),
+    const [[account, user], [checkIn]] = await Promise.all([
+      getRequiredDocuments(transaction, [getAccountRef(db, userId), getUserRef(db, userId)]),
       listDocuments(lastVisibleCheckInQuery),
     ]);
     if (!account.gameEnabled || user.status !== 'active' || !checkIn) {
       transaction.delete(getPlayerRef(db, userId));
       return;
     }
-    const { regionKey, regionName } = await getRequiredDocument(db, getPlaceRef(db, checkIn.placeId));
-    transaction.set(getPlayerRef(db, userId), {
-      regionKey,
-      regionName,
-      interests: user.interests,
-      activeAt: checkIn.createdAt,
-    });
+    const place = await getRequiredDocument(db, getPlaceRef(db, checkIn.placeId));
+    writePlayer(db, transaction, { user, place, activeAt: checkIn.createdAt });
   });
 }
 

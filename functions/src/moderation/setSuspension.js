@@ -4,6 +4,7 @@ import { getUserRef } from '../account/references.js';
 import { endCheckIn } from '../checkIns/endCheckIn.js';
 import { getRequiredDocument } from '../core/documents.js';
 import { syncPlayer } from '../matching/players.js';
+import { getPlayerRef } from '../matching/references.js';
 
 /** Suspends or reinstates an account. The rules and every action refuse a suspended one. */
 export async function setSuspension(context, { otherUserId, isSuspended }) {
@@ -18,14 +19,12 @@ export async function setSuspension(context, { otherUserId, isSuspended }) {
     const suspensionRef = getSuspensionRef(context.db, otherUserId);
     if (isSuspended) {
       transaction.set(suspensionRef, { dueAt: context.now });
+      transaction.delete(getPlayerRef(context.db, otherUserId));
     } else {
       transaction.delete(suspensionRef);
     }
   });
 
   const otherUserContext = { ...context, userId: otherUserId };
-  await syncPlayer(otherUserContext);
-  if (isSuspended) {
-    await endCheckIn(otherUserContext);
-  }
+  await (isSuspended ? endCheckIn(otherUserContext) : syncPlayer(otherUserContext));
 }

@@ -1,16 +1,18 @@
 import { addMilliseconds, DomainError, getPaymentId, SECOND_MS } from '@rambla/domain';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { getPaymentRef } from './references.js';
-import { getDocument, getRequiredDocument } from '../core/documents.js';
+import { getDocuments } from '../core/documents.js';
 import { runAndLogFailure } from '../core/jobs.js';
 
 // The one payment flow, described in docs/payments.md. A `purchaseKind` supplies:
 //
 // - `name` and `getLockKey(input)`.
-// - `reserveInventory(context, transaction, input, paymentId)`: takes the inventory, creates the purchase, and
-//   returns `{ purchaseId, currency, payees, totalCents?, details? }`. The charge is the sum of the payees'
-//   `amountCents`; `totalCents` is the price that the buyer agrees to, if that differs.
-// - `confirmPurchase(context, transaction, payment)` and `releaseInventory(context, transaction, payment)`.
+// - `reserveInventory(context, transaction, { input, paymentId, records })`: takes the inventory, creates the
+//   purchase, and returns `{ purchaseId, currency, payees, totalCents?, details? }`. The charge is the sum of the
+//   payees' `amountCents`; `totalCents` is the price that the buyer agrees to, if that differs.
+// - `confirmPurchase` and `releaseInventory`, both `(context, transaction, { payment, records })`.
+// - `listReservationRefs(db, input)` and `listSettlementRefs(db, payment)`: the documents behind those `records`.
+//   They are read in one request with the payment, which shortens the queue of a sell-out.
 
 const FIRST_RECONCILIATION_DELAY_MS = 30 * SECOND_MS;
 
@@ -27,7 +29,7 @@ export async function runPurchase(context, purchaseKind, input) {
 
   const settledStatus = await runAndLogFailure(`Charging payment ${paymentId}`, async () => {
     const { status } = await createCharge(context, payment, input.paymentToken);
-    return status === 'pending' ? status : settlePayment(context, purchaseKind, { paymentId, status });
+    return status === 'pending' ? status : settlePayment(context, purchaseKind, payment, { status });
   });
   return { purchaseId, status: settledStatus ?? 'pending' };
 }
@@ -37,12 +39,19 @@ function reservePurchase(context, purchaseKind, input) {
   const paymentRef = getPaymentRef(db, getPaymentId(userId, input.requestId));
 
   return db.runTransaction(async (transaction) => {
-    const existingPayment = await getDocument(transaction, paymentRef);
+    const [existingPayment, ...records] = await getDocuments(transaction, [
+      paymentRef,
+      ...purchaseKind.listReservationRefs(db, input),
+    ]);
     if (existingPayment) {
       return { payment: existingPayment, isRepeated: true };
     }
 
-    const reservation = await purchaseKind.reserveInventory(context, transaction, input, paymentRef.id);
+    const reservation = await purchaseKind.reserveInventory(context, transaction, {
+      input,
+      paymentId: paymentRef.id,
+      records,
+    });
     const amountCents = sumBy(reservation.payees, (payee) => payee.amountCents);
     const { totalCents = amountCents, currency } = reservation;
     if (totalCents !== input.expectedTotalCents) {
@@ -76,17 +85,18 @@ function createCharge({ paymentGateway }, { id, amountCents, currency, payees },
 }
 
 /** Applies `status`, succeeded or declined, to a payment that is still pending. Returns the payment's status. */
-export function settlePayment(context, purchaseKind, { paymentId, status, dueAt = null }) {
-  const paymentRef = getPaymentRef(context.db, paymentId);
+export function settlePayment(context, purchaseKind, pendingPayment, { status, dueAt = null }) {
+  const paymentRef = getPaymentRef(context.db, pendingPayment.id);
+  const settlementRefs = purchaseKind.listSettlementRefs(context.db, pendingPayment);
 
   return context.db.runTransaction(async (transaction) => {
-    const payment = await getRequiredDocument(transaction, paymentRef);
+    const [payment, ...records] = await getDocuments(transaction, [paymentRef, ...settlementRefs]);
     if (payment.status !== 'pending') {
       return payment.status;
     }
     const applyOutcome =
       status === 'succeeded' ? purchaseKind.confirmPurchase : purchaseKind.releaseInventory;
-    await applyOutcome(context, transaction, payment);
+    await applyOutcome(context, transaction, { payment, records });
     transaction.update(paymentRef, { status, dueAt });
     return status;
   });

@@ -57,8 +57,9 @@ async function reconcilePayment(context, payment) {
 }
 
 /** The buyer may have left the checkout by now, and a declined purchase leaves no record that they would see. */
-async function settleAndNotify(context, { id: paymentId, kind, userId, amountCents, currency }, outcome) {
-  if ((await settlePayment(context, PURCHASE_KINDS[kind], { paymentId, ...outcome })) === 'declined') {
+async function settleAndNotify(context, payment, outcome) {
+  const { kind, userId, amountCents, currency } = payment;
+  if ((await settlePayment(context, PURCHASE_KINDS[kind], payment, outcome)) === 'declined') {
     const batch = context.db.batch();
     addNotification(context, batch, {
       recipientId: userId,

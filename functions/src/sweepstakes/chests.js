@@ -8,12 +8,13 @@ import {
   getGiveawayRef,
 } from './giveaways.js';
 import { getAccountRef, getUserRef } from '../account/references.js';
-import { getRequiredCheckIn } from '../checkIns/getRequiredCheckIn.js';
+import { assertPresent } from '../checkIns/assertPresent.js';
 import {
   countDocuments,
   getDocument,
   getDocuments,
   getRequiredDocument,
+  getRequiredDocuments,
   listDocuments,
 } from '../core/documents.js';
 import { getDisplayRef, getOperatedDisplay } from '../displays/operators.js';
@@ -82,15 +83,18 @@ export function deleteChest(context, { chestId }) {
 }
 
 export async function tapChest(context, { chestId }) {
-  const { db, now } = context;
-  const chest = await getRequiredDocument(db, getGiveawayRef(db, CHEST, chestId));
-  const checkIn = await getRequiredCheckIn(context, chest.placeId);
-  if (chest.isInPersonOnly && checkIn.virtual) {
+  const { db, userId, now } = context;
+  const [chest, account] = await getRequiredDocuments(db, [
+    getGiveawayRef(db, CHEST, chestId),
+    getAccountRef(db, userId),
+  ]);
+  assertPresent(account, chest.placeId, now);
+  if (chest.isInPersonOnly && account.lastCheckIn.virtual) {
     throw new DomainError('in_person_only');
   }
   await addEntry(context, CHEST, {
     giveawayId: chestId,
-    fields: { isPrivate: checkIn.isPrivate },
+    fields: { isPrivate: account.lastCheckIn.isPrivate },
     isOpen: (giveaway) => getChestPhase(giveaway, now) === 'open',
   });
 }

@@ -1,17 +1,18 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { getPostRef } from './references.js';
-import { getRequiredCheckIn } from '../checkIns/getRequiredCheckIn.js';
+import { getAccountRef } from '../account/references.js';
+import { assertPresent } from '../checkIns/assertPresent.js';
 import { assertOwner } from '../core/assertOwner.js';
-import { getDocument, getRequiredDocument } from '../core/documents.js';
+import { getDocument, getDocuments, getRequiredDocument } from '../core/documents.js';
 import { replacePhotos } from '../photos/attachments.js';
 
 export async function createPost(context, { postId, placeId, text, photoUrls }) {
   const { db, userId, now } = context;
-  await getRequiredCheckIn(context, placeId);
   const postRef = getPostRef(db, postId);
 
   await db.runTransaction(async (transaction) => {
-    const existingPost = await getDocument(transaction, postRef);
+    const [account, existingPost] = await getDocuments(transaction, [getAccountRef(db, userId), postRef]);
+    assertPresent(account, placeId, now);
     if (existingPost) {
       assertOwner(userId, existingPost.authorId);
       return;
