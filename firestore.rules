@@ -127,8 +127,16 @@ service cloud.firestore {
         return id.matches('[0-9a-f][0-9a-f-]{35}');
       }
 
+      function getAccount() {
+        return get(/databases/$(database)/documents/users/$(request.auth.uid)/private/account).data;
+      }
+
+      function isSendingPaused() {
+        return request.time < getAccount().get('sendingPausedUntil', request.time);
+      }
+
       function hasBlockWith(userIds) {
-        let account = get(/databases/$(database)/documents/users/$(request.auth.uid)/private/account).data;
+        let account = getAccount();
         return userIds.hasAny(account.blockedUserIds) || userIds.hasAny(account.blockedByUserIds);
       }
 
@@ -142,7 +150,7 @@ service cloud.firestore {
 
       allow read: if isMember() && isInConversation(resource.data.conversationId);
       allow create: if isMember() && isUuid(messageId) && isValidMessage(request.resource.data)
-        && canSendTo(getConversation(request.resource.data.conversationId));
+        && !isSendingPaused() && canSendTo(getConversation(request.resource.data.conversationId));
     }
 
     match /users/{userId}/private/chatState {

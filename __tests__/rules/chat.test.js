@@ -1,9 +1,18 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { serverTimestamp } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
+import { processMessage } from '../../functions/src/chat/processMessage.js';
 import { createUser } from '../support/factories/account.js';
-import { blockUser, buildMessage, openChatRequest, openDirectChat } from '../support/factories/social.js';
+import {
+  blockUser,
+  buildMessage,
+  openChatRequest,
+  openDirectChat,
+  writeMessage,
+} from '../support/factories/social.js';
 import { getDocumentAs, writeDocumentAs } from '../support/rules.js';
+import { buildContext } from '../support/server.js';
+import { getTimeInHours } from '../support/time.js';
 
 let sender;
 let recipient;
@@ -19,6 +28,12 @@ function sendAs(user, { messageId = randomUUID(), ...overrides } = {}) {
     `messages/${messageId}`,
     buildMessage(user, conversationId, { sentAt: serverTimestamp(), ...overrides }),
   );
+}
+
+async function processMessages(messageCount, now) {
+  for (let index = 0; index < messageCount; index += 1) {
+    await processMessage(buildContext({ now }), { messageId: await writeMessage(sender, conversationId) });
+  }
 }
 
 describe('an open conversation', () => {
@@ -48,6 +63,24 @@ describe('an open conversation', () => {
     await blockUser(recipient, sender);
 
     await assertFails(sendAs(sender));
+  });
+
+  test('the sender of 101 messages in five minutes cannot send another', async () => {
+    await processMessages(101, getTimeInHours(0.05));
+
+    await assertFails(sendAs(sender));
+  });
+
+  test('the sender of 100 messages in five minutes can send another', async () => {
+    await processMessages(100, getTimeInHours(0.05));
+
+    await assertSucceeds(sendAs(sender));
+  });
+
+  test('a paused sender can send again after five minutes', async () => {
+    await processMessages(101, getTimeInHours(-5 / 60));
+
+    await assertSucceeds(sendAs(sender));
   });
 
   test('nobody edits a sent message', async () => {

@@ -1,8 +1,10 @@
-import { getOtherParticipantId, hasBlockBetween } from '@rambla/domain';
+import { formatDeviceTime, getOtherParticipantId, hasBlockBetween } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
 import { MessageComposer } from './MessageComposer.js';
 import { useAccount, useUserId } from '../../hooks/auth/useSession.js';
 import { useAnswerChatRequest } from '../../hooks/chat/useConversations.js';
+import { useNowAtDeadlines } from '../../hooks/useNow.js';
+import { TIME_FORMAT } from '../../utils/formatTime.js';
 import { Button } from '../ui/Button.js';
 import { FooterNote } from '../ui/ScreenFooter.js';
 import { Row } from '../ui/Stack.js';
@@ -11,7 +13,10 @@ import { Row } from '../ui/Stack.js';
 export function ChatFooter({ conversation, messages }) {
   const { state, request } = conversation;
   const userId = useUserId();
-  const isBlocked = hasBlockBetween(useAccount(), getOtherParticipantId(conversation, userId));
+  const account = useAccount();
+  const { sendingPausedUntil } = account;
+  const isPaused = useNowAtDeadlines([sendingPausedUntil]) < sendingPausedUntil;
+  const isBlocked = hasBlockBetween(account, getOtherParticipantId(conversation, userId));
 
   if (isBlocked || state === 'closed') {
     return <FooterNote text="You can no longer write in this chat." />;
@@ -21,6 +26,13 @@ export function ChatFooter({ conversation, messages }) {
   }
   if (request && (request.isSent || messages.some(({ id }) => id === request.messageId))) {
     return <FooterNote text="You can write again once your request is accepted." />;
+  }
+  if (isPaused) {
+    return (
+      <FooterNote
+        text={`That is a lot of messages. You can write again at ${formatDeviceTime(sendingPausedUntil, TIME_FORMAT)}.`}
+      />
+    );
   }
   return (
     <>
