@@ -5,7 +5,8 @@ import { fillField, pressButton, selectTab, waitForTextRemoval } from '../suppor
 import { launchApp, restartApp } from '../support/app/launchApp.js';
 import { createUser } from '../support/factories/account.js';
 import { createGroup, createGroupMember, writeMessage } from '../support/factories/social.js';
-import { listRecords, runAction } from '../support/server.js';
+import { db, listRecords, runAction } from '../support/server.js';
+import { getTimeInHours } from '../support/time.js';
 
 let host;
 let user;
@@ -135,4 +136,24 @@ describe('rows rendered', () => {
 
     expect(getRenderCount()).toBe(0);
   });
+});
+
+test('a sender who is paused is told until when', async () => {
+  await openGroupChat();
+
+  await db.doc(`users/${user.id}/private/account`).update({ sendingPausedUntil: getTimeInHours(1) });
+
+  expect(await screen.findByText(/You can write again at \d\d:\d\d/)).toBeOnTheScreen();
+});
+
+test('a notification that was read no longer counts on the tab', async () => {
+  await runAction(host, 'handOverGroup', { groupId: group.id, memberId: user.id });
+  await launchApp({ user });
+  await selectTab('Chats, 1 unread');
+  await pressButton('Notifications, 1 new');
+  await screen.findByText('You are now the host of Chess table.');
+
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Chats')).toBeOnTheScreen();
 });

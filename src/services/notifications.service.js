@@ -1,13 +1,19 @@
-import { collection, doc, limit, orderBy, query, setDoc } from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, setDoc, where } from 'firebase/firestore';
 import { awaitRequest, watchDocument, watchDocuments } from './documents.js';
 
 function getSettingsRef(db, userId) {
   return doc(db, 'users', userId, 'private', 'notificationSettings');
 }
 
-export function watchNotifications({ db }, { userId, rowLimit }, observer) {
+/** Watches the notifications created after `afterTime`, newest first. */
+export function watchNotifications({ db }, { userId, afterTime, rowLimit }, observer) {
   return watchDocuments(
-    query(collection(db, 'users', userId, 'notifications'), orderBy('createdAt', 'desc'), limit(rowLimit)),
+    query(
+      collection(db, 'users', userId, 'notifications'),
+      where('createdAt', '>', new Date(afterTime)),
+      orderBy('createdAt', 'desc'),
+      limit(rowLimit),
+    ),
     observer,
   );
 }

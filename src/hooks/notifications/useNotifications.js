@@ -21,9 +21,15 @@ export function useUpdateNotificationSettings() {
 }
 
 /** The notifications of the categories that are switched on, newest first, each with `isUnread`. */
-export function useNotifications() {
+export function useNotifications({ isUnreadOnly } = {}) {
   const settings = useNotificationSettings();
-  const query = useLiveList('notifications', watchNotifications, { userId: useUserId() });
+  const afterTime = isUnreadOnly ? settings?.lastReadAt : 0;
+  const query = useLiveList(
+    'notifications',
+    watchNotifications,
+    { userId: useUserId(), afterTime },
+    { isEnabled: afterTime !== undefined },
+  );
 
   const data =
     settings &&
@@ -34,6 +40,5 @@ export function useNotifications() {
 }
 
 export function useUnreadNotificationCount() {
-  const { data: notifications = [] } = useNotifications();
-  return notifications.filter(({ isUnread }) => isUnread).length;
+  return useNotifications({ isUnreadOnly: true }).data?.length ?? 0;
 }
