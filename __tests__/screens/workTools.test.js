@@ -3,6 +3,9 @@ import { pressButton, selectTab, waitForTextRemoval } from '../support/app/inter
 import { launchApp } from '../support/app/launchApp.js';
 import { createUser, createUserWithRole } from '../support/factories/account.js';
 import { createSweepstake, createVenue } from '../support/factories/displays.js';
+import { createEvent } from '../support/factories/events.js';
+import { createOrder, createProduct } from '../support/factories/market.js';
+import { openDirectChat, sendMessage } from '../support/factories/social.js';
 import { readRecord, runAction } from '../support/server.js';
 
 test('an admin reinstates a suspended account', async () => {
@@ -35,4 +38,31 @@ test('an operator withdraws a sweepstake that nobody has entered', async () => {
   await screen.findByText('Sweepstake withdrawn.');
 
   expect(await readRecord(`sweepstakes/${sweepstakeId}`)).toBeNull();
+});
+
+test("a cancelled order is not among today's sales", async () => {
+  const [seller, buyer] = await Promise.all([createUser(), createUser()]);
+  const lines = [{ product: await createProduct({ seller }), qty: 1 }];
+  await createOrder(buyer, lines);
+  await runAction(buyer, 'cancelOrder', { orderId: await createOrder(buyer, lines) });
+  await launchApp({ user: seller });
+
+  await selectTab('Profile');
+  await pressButton('Seller orders');
+
+  expect(await screen.findByText('1 order')).toBeOnTheScreen();
+});
+
+test('an organiser adds door staff from their chats', async () => {
+  const [organiser, friend] = await Promise.all([createUser(), createUser({ displayName: 'Bruno' })]);
+  await sendMessage(organiser, await openDirectChat(organiser, friend));
+  const { eventId } = await createEvent(organiser);
+  await launchApp({ user: organiser, link: `rambla://events/${eventId}` });
+  await pressButton('Event options');
+  await pressButton('Manage event');
+
+  await pressButton('Add door staff');
+  await pressButton('Bruno');
+
+  expect(await screen.findByRole('button', { name: 'Remove from door staff' })).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { OPEN_ORDER_STATUSES } from '@rambla/domain';
 import {
   collection,
   count,
@@ -45,12 +46,13 @@ export function watchSellerOrders({ db }, { userId, statuses, direction, rowLimi
   return watchDocuments(orders, observer);
 }
 
-/** Returns the number of orders paid to `userId` in `currency` from `startTime` on, and their total less refunds. */
+/** Returns the number of uncancelled orders paid to `userId` in `currency` from `startTime` on, and their total less refunds. */
 export async function getSalesTotal({ db }, { userId, currency, startTime }) {
   const orders = query(
     collection(db, 'orders'),
     where('sellerId', '==', userId),
     where('currency', '==', currency),
+    where('status', 'in', [...OPEN_ORDER_STATUSES, 'received']),
     where('paidAt', '>=', new Date(startTime)),
   );
   const snapshot = await awaitRequest(

@@ -60,7 +60,6 @@ function CandidateList({ organiserId, staffIds, onChoose }) {
 
   return (
     <>
-      {' '}
       <EmptyView
         title="Choose from your chats"
         message="To add someone else, exchange a message with them first."
