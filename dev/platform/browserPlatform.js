@@ -36,7 +36,8 @@ export function createDevPlatform() {
       clearAll: noop,
       subscribeToTaps: noop,
     },
-    enterDisplayMode: () => undefined,
+    enterDisplayMode: noop,
+    applyNativeTheme: noop,
     externalApps: {
       openUrl: (url) => showToast(`A phone would open ${url}`, 'neutral'),
       shareText: (text) => showToast(`A phone would share: ${text}`, 'neutral'),

@@ -1,3 +1,4 @@
+import { applyNativeTheme } from './appearance.js';
 import { DateTimeInput } from './DateTimeInput.js';
 import { enterDisplayMode } from './displayMode.js';
 import { externalApps } from './externalApps.js';
@@ -23,5 +24,6 @@ export function createDeviceAdapters(backend) {
     cameraPermission,
     reminders,
     enterDisplayMode,
+    applyNativeTheme,
   };
 }

@@ -1,8 +1,19 @@
+import { without } from 'es-toolkit/array/without';
 import { create } from 'zustand';
 import { registerUserStore } from './stores.js';
 
-/** The toast and the dialog that OverlayHost shows above every screen. */
-export const useOverlayStore = registerUserStore(create(() => ({ toast: null, dialog: null })));
+/** The toast and the dialog that OverlayHost shows above every screen, and the sheets that block the screen. */
+export const useOverlayStore = registerUserStore(
+  create(() => ({ toast: null, dialog: null, modalSheetIds: [] })),
+);
+
+/** Records that a modal sheet is open, and returns the function that records its closing. */
+export function registerModalSheet() {
+  const sheetId = Symbol('sheet');
+  useOverlayStore.setState(({ modalSheetIds }) => ({ modalSheetIds: [...modalSheetIds, sheetId] }));
+  return () =>
+    useOverlayStore.setState(({ modalSheetIds }) => ({ modalSheetIds: without(modalSheetIds, sheetId) }));
+}
 
 export function showToast(message, tone = 'success') {
   useOverlayStore.setState({ toast: { message, tone } });

@@ -1,6 +1,7 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useEffect, useMemo } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { THEMES } from './themes.js';
+import { usePlatform } from '../hooks/usePlatform.js';
 import { usePreferencesStore } from '../store/preferencesStore.js';
 
 const ThemeContext = createContext(THEMES.dark);
@@ -9,6 +10,11 @@ export function ThemeProvider({ children }) {
   const systemThemeName = useColorScheme() === 'light' ? 'light' : 'dark';
   const themePreference = usePreferencesStore((state) => state.themePreference);
   const themeName = themePreference === 'system' ? systemThemeName : themePreference;
+  const { applyNativeTheme } = usePlatform();
+
+  useEffect(() => {
+    applyNativeTheme(themePreference);
+  }, [applyNativeTheme, themePreference]);
 
   return <FixedTheme themeName={themeName}>{children}</FixedTheme>;
 }

@@ -49,6 +49,7 @@ export function createTestPlatform() {
     location: createLocationFake(null),
     externalApps,
     enterDisplayMode: jest.fn(),
+    applyNativeTheme: jest.fn(),
     DateTimeInput: ({ label, value, onChange }) => (
       <TextInput aria-label={label} value={value} onChangeText={onChange} />
     ),

@@ -6,14 +6,14 @@ import { useOverlayStore } from '../../store/overlayStore.js';
 
 /** Draws sheets, the current dialog and the current toast above `children`. */
 export function OverlayHost({ children }) {
-  const { dialog, toast } = useOverlayStore();
+  const { dialog, toast, modalSheetIds } = useOverlayStore();
 
   return (
     <>
       <PortalProvider>
         {/* TalkBack ignores the sheet's accessibilityViewIsModal. */}
         <View
-          importantForAccessibility={dialog ? 'no-hide-descendants' : 'auto'}
+          importantForAccessibility={modalSheetIds.length > 0 ? 'no-hide-descendants' : 'auto'}
           style={StyleSheet.absoluteFill}
         >
           {children}

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { registerModalSheet } from '../../store/overlayStore.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { DURATIONS_MS, SPACING } from '../../theme/themes.js';
 
@@ -41,6 +42,8 @@ function SheetOverlay({ isModal = true, onClose, children }) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);
+
+  useEffect(() => (isModal ? registerModalSheet() : undefined), [isModal]);
 
   return (
     <Animated.View
