@@ -29,15 +29,20 @@ test('a new account is out of the game and off displays', async () => {
   });
 });
 
-test('a user under 13 is refused', async () => {
-  const creation = runAction(
-    await createAuthUser(),
-    'createProfile',
-    buildProfileInput({ birthYear: 2015 }),
-    { now: NOW },
-  );
+describe('the minimum age', () => {
+  const createProfile = async (ageFields) =>
+    runAction(await createAuthUser(), 'createProfile', buildProfileInput(ageFields), { now: NOW });
 
-  await expect(creation).rejects.toMatchObject({ code: 'below_minimum_age' });
+  test.each([
+    ['who turns 12 this year', { birthYear: 2015, hasConfirmedAge: true }],
+    ['who turns 13 later this year', { birthYear: 2014, hasConfirmedAge: false }],
+  ])('refuses a user %s', async (_name, ageFields) => {
+    await expect(createProfile(ageFields)).rejects.toMatchObject({ code: 'below_minimum_age' });
+  });
+
+  test('admits a user who has turned 13 this year', async () => {
+    await expect(createProfile({ birthYear: 2014, hasConfirmedAge: true })).resolves.toBeUndefined();
+  });
 });
 
 test('eleven interests are refused', async () => {

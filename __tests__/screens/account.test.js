@@ -10,10 +10,10 @@ import {
   signInWithCode,
 } from '../support/app/interactions.js';
 import { launchApp } from '../support/app/launchApp.js';
-import { createAuthUser, createUser } from '../support/factories/account.js';
+import { createAuthUser, createUser, createUserWithRole } from '../support/factories/account.js';
 import { createImage } from '../support/factories/photos.js';
 import { createCheckIn, createPlace } from '../support/factories/places.js';
-import { readRecord } from '../support/server.js';
+import { readRecord, runAction } from '../support/server.js';
 
 test('a link that arrives before sign-in opens afterwards', async () => {
   const [user, place] = await Promise.all([createUser(), createPlace({ name: 'Terraza Sur' })]);
@@ -91,4 +91,38 @@ test('a rendering error is reported and offers to start again', async () => {
   expect(await screen.findByRole('button', { name: 'Start again' })).toBeOnTheScreen();
   expect(crashReporter.reportError).toHaveBeenCalledWith(error);
   consoleError.mockRestore();
+});
+
+test('a user who has turned 13 this year confirms it and joins', async () => {
+  await launchApp({ user: await createAuthUser() });
+  await fillField('Display name', 'Leo');
+  await fillField('Birth year', String(new Date().getUTCFullYear() - 13));
+  await pressControl('checkbox', 'I accept the terms of use');
+
+  await pressControl('switch', 'I have turned 13');
+  await pressButton('Save and continue');
+
+  expect(await screen.findByText('No check-ins yet')).toBeOnTheScreen();
+});
+
+test('a suspended user can delete their account', async () => {
+  const [admin, user] = await Promise.all([createUserWithRole('admin'), createUser()]);
+  await runAction(admin, 'setSuspension', { otherUserId: user.id, isSuspended: true });
+  await launchApp({ user });
+
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+
+  await screen.findByLabelText('E-mail');
+  expect(await readRecord(`users/${user.id}`)).toMatchObject({ status: 'deleted' });
+});
+
+test("the chosen theme is passed on to the system's dialogs", async () => {
+  const { applyNativeTheme } = await launchApp({ user: await createUser() });
+  await selectTab('Profile');
+  await pressButton('Settings');
+
+  await pressControl('radio', 'Dark');
+
+  expect(applyNativeTheme).toHaveBeenLastCalledWith('dark');
 });

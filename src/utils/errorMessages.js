@@ -32,7 +32,8 @@ export const ERROR_MESSAGES = {
   // account
   below_minimum_age: ({ minAgeYears }) =>
     `You must be at least ${minAgeYears} to use Rambla. Check your birth year.`,
-  deletion_blocked: () => 'Something still needs to be settled first.',
+  deletion_blocked: () =>
+    'An order, booking, event or prize of yours is still open. Try again once it is settled.',
   profile_exists: () => 'You already have a profile.',
 
   // photos

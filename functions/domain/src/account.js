@@ -49,14 +49,19 @@ export function listSharedInterests(firstUser, secondUser) {
   return firstUser.interests.filter((interest) => secondUser.interests.includes(interest));
 }
 
-/** Returns the age reached in the year of `now`. Until the birthday, the actual age is one less. */
-export function getAgeThisYear(birthYear, now) {
-  return new Date(now).getUTCFullYear() - birthYear;
+/** Returns `eligible`, `underage`, or `needsConfirmation` in the year in which the user turns `minAgeYears`. */
+export function getAgeEligibility(birthYear, minAgeYears, now) {
+  const ageThisYear = new Date(now).getUTCFullYear() - birthYear;
+  if (ageThisYear === minAgeYears) {
+    return 'needsConfirmation';
+  }
+  return ageThisYear > minAgeYears ? 'eligible' : 'underage';
 }
 
-/** Returns true if `birthYear` alone proves an age of at least ADULT_AGE_YEARS at `now`. */
-export function isCertainlyAdult(birthYear, now) {
-  return getAgeThisYear(birthYear, now) > ADULT_AGE_YEARS;
+/** Returns true if `birthYear`, or in the year of that birthday `hasConfirmedAge`, shows an age of `minAgeYears`. */
+export function hasReachedAge({ birthYear, hasConfirmedAge = false }, minAgeYears, now) {
+  const eligibility = getAgeEligibility(birthYear, minAgeYears, now);
+  return eligibility === 'eligible' || (eligibility === 'needsConfirmation' && hasConfirmedAge);
 }
 
 export const updateProfileSchema = z.object({
@@ -70,5 +75,6 @@ export const updateProfileSchema = z.object({
 
 export const createProfileSchema = updateProfileSchema.extend({
   birthYear: createIntegerSchema(MIN_BIRTH_YEAR, 9999, 'Enter your birth year with four digits, like 1996.'),
+  hasConfirmedAge: z.boolean().default(false),
   hasAcceptedTerms: z.literal(true, 'Accept the terms of use to continue.'),
 });

@@ -22,7 +22,7 @@ export const accountActions = {
     handler: updateProfile,
   },
   listDeletionBlockers: { callers: ['member'], schema: emptySchema, handler: listDeletionBlockers },
-  deleteAccount: { callers: ['authenticated'], schema: emptySchema, handler: deleteAccount },
+  deleteAccount: { callers: ['authenticated', 'suspended'], schema: emptySchema, handler: deleteAccount },
   applyForRole: {
     callers: ['member'],
     schema: applyForRoleSchema,

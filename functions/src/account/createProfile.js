@@ -1,11 +1,14 @@
-import { DomainError, getAgeThisYear, MIN_AGE_YEARS } from '@rambla/domain';
+import { DomainError, hasReachedAge, MIN_AGE_YEARS } from '@rambla/domain';
 import { getAccountRef, getUserRef } from './references.js';
 import { getDocument } from '../core/documents.js';
 import { replacePhotos } from '../photos/attachments.js';
 
-export async function createProfile(context, { displayName, photoUrl, interests, birthYear }) {
+export async function createProfile(
+  context,
+  { displayName, photoUrl, interests, birthYear, hasConfirmedAge },
+) {
   const { db, userId, now } = context;
-  if (getAgeThisYear(birthYear, now) < MIN_AGE_YEARS) {
+  if (!hasReachedAge({ birthYear, hasConfirmedAge }, MIN_AGE_YEARS, now)) {
     throw new DomainError('below_minimum_age', { minAgeYears: MIN_AGE_YEARS });
   }
   const userRef = getUserRef(db, userId);

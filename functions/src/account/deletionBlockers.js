@@ -41,8 +41,8 @@ export async function listDeletionBlockers(context) {
     listOwn('sweepstakes', 'creatorId', ['open', 'closed']),
     listEventsWithSales(context),
   ]);
-  return [
-    ...uniqBy([...soldOrders, ...boughtOrders], ({ id }) => id).map(({ id, number, sellerId }) => ({
+  const blockers = [
+    ...[...soldOrders, ...boughtOrders].map(({ id, number, sellerId }) => ({
       kind: sellerId === userId ? 'order' : 'purchase',
       id,
       name: `Order ${number}`,
@@ -53,4 +53,6 @@ export async function listDeletionBlockers(context) {
     ...sweepstakes.map(({ id, prize }) => ({ kind: 'sweepstake', id, name: prize })),
     ...events.map(({ id, title }) => ({ kind: 'event', id, name: title })),
   ];
+  // A user can be the seller, buyer and courier of one order.
+  return uniqBy(blockers, ({ id }) => id);
 }

@@ -10,6 +10,7 @@ import { getUserRef } from '../account/references.js';
  * - `display`: a venue display, paired or not; adds `displayId`.
  * - `authenticated`: a user with a verified e-mail address, with or without a profile; adds `userId`.
  * - `member`: a user with an active profile, and with `role` if that is given; adds `userId` and `user`.
+ * - `suspended`: beside one of the last two, also admits a suspended user.
  */
 export async function authorizeCaller(db, requestAuth, { callers, role }) {
   if (callers.includes('public')) {
@@ -30,7 +31,7 @@ export async function authorizeCaller(db, requestAuth, { callers, role }) {
   }
 
   const user = await getDocument(db, getUserRef(db, requestAuth.uid));
-  if (user && user.status !== 'active') {
+  if (user && user.status !== 'active' && !callers.includes(user.status)) {
     throw new DomainError('account_inactive', { status: user.status });
   }
   if (!user && !callers.includes('authenticated')) {

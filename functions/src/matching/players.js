@@ -1,4 +1,4 @@
-import { DomainError, getGameEligibility } from '@rambla/domain';
+import { ADULT_AGE_YEARS, DomainError, hasReachedAge } from '@rambla/domain';
 import { getPlayerRef } from './references.js';
 import { getAccountRef, getUserRef } from '../account/references.js';
 import {
@@ -40,9 +40,8 @@ export function syncPlayer({ db, userId }) {
 export async function setGameEnabled(context, { gameEnabled, hasConfirmedAge }) {
   const { db, userId, now } = context;
   const accountRef = getAccountRef(db, userId);
-  const eligibility = getGameEligibility((await getRequiredDocument(db, accountRef)).birthYear, now);
-  const isAdult = eligibility === 'eligible' || (eligibility === 'needsConfirmation' && hasConfirmedAge);
-  if (gameEnabled && !isAdult) {
+  const { birthYear } = await getRequiredDocument(db, accountRef);
+  if (gameEnabled && !hasReachedAge({ birthYear, hasConfirmedAge }, ADULT_AGE_YEARS, now)) {
     throw new DomainError('game_underage');
   }
 

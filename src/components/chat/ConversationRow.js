@@ -29,7 +29,7 @@ export function ConversationRow({ conversation, unreadCount, isMuted, now }) {
     <ListRow
       leading={group ? <GroupAvatar group={group} /> : <Avatar user={otherUser} />}
       title={group?.name ?? otherUser.displayName}
-      titleProps={{ numberOfLines: 1 }}
+      titleLineCount={1}
       titleAccessory={
         <>
           {group?.privacy === 'private' && (

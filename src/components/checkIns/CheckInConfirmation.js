@@ -1,6 +1,7 @@
 import {
+  ADULT_AGE_YEARS,
   getDistanceMeters,
-  isCertainlyAdult,
+  hasReachedAge,
   isVirtualCheckIn,
   PRESENCE_DURATION_HOURS,
 } from '@rambla/domain';
@@ -42,7 +43,9 @@ function describeCheckIn({ place, position, isVirtual, isPrivate }) {
 export function CheckInConfirmation({ place, onCheckedIn }) {
   const { location } = usePlatform();
   const { birthYear } = useAccount();
-  const [isPrivate, setIsPrivate] = useState(() => !isCertainlyAdult(birthYear, Date.now()));
+  const [isPrivate, setIsPrivate] = useState(
+    () => !hasReachedAge({ birthYear }, ADULT_AGE_YEARS, Date.now()),
+  );
   const { position, permissionStatus, isLocating, requestPosition } = usePosition();
   const { data: currentPlace } = usePlace(useActiveCheckIn()?.placeId);
   const latestPresences = useLatestPresences(place.id);

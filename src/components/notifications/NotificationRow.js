@@ -20,7 +20,7 @@ export function NotificationRow({ notification, now }) {
     <ListRow
       leading={<IconDisc icon={details.icon} tone={isUnread ? 'accent' : 'neutral'} />}
       title={details.text}
-      titleProps={{ variant: 'body', numberOfLines: undefined }}
+      isSentence
       caption={formatRecentTime(createdAt, now)}
       trailing={isUnread && <Badge tone="accent" label="New" />}
       onPress={() => navigation.navigate(...details.route)}

@@ -9,13 +9,14 @@ import { useStyles } from '../../theme/ThemeProvider.js';
 /**
  * From left to right: `icon` or a `leading` element; `title` with a `titleAccessory` element, over `caption`;
  * a `value` text or a `trailing` element. With `onPress` all that is one control with a chevron, which gets
- * `touchableProps`. `actions` are separate controls beside it.
+ * `touchableProps`. `actions` are separate controls beside it. A title that `isSentence` is body text, never cut.
  */
 export function ListRow({
   icon,
   leading,
   title,
-  titleProps,
+  titleLineCount = 2,
+  isSentence,
   titleAccessory,
   caption,
   value,
@@ -36,10 +37,9 @@ export function ListRow({
       <Column gap="xxs" isFlexible>
         <Row gap="sm">
           <Text
-            variant="subtitle"
+            variant={isSentence ? 'body' : 'subtitle'}
             color={isDestructive ? 'dangerText' : 'textPrimary'}
-            numberOfLines={2}
-            {...titleProps}
+            numberOfLines={isSentence ? undefined : titleLineCount}
           >
             {title}
           </Text>

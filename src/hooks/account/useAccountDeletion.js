@@ -5,6 +5,13 @@ import { usePlatform } from '../usePlatform.js';
 import { useServiceMutation } from '../useServiceMutation.js';
 import { useServiceQuery } from '../useServiceQuery.js';
 
+const DELETE_QUESTION = {
+  title: 'Delete your account?',
+  message: 'Your profile and e-mail address are erased. This cannot be undone.',
+  confirmLabel: 'Delete for good',
+  cancelLabel: 'Keep my account',
+};
+
 /** It is read again whenever the screen regains focus, since the user settles blockers on other screens. */
 export function useDeletionBlockers() {
   return useServiceQuery(
@@ -24,5 +31,8 @@ export function useDeleteAccount() {
     await deleteAccount(backend);
     await signOutUser(backend);
   }
-  return useServiceMutation(deleteAccountAndSignOut, { successMessage: 'Your account is deleted.' });
+  const { confirmAndMutate, isPending } = useServiceMutation(deleteAccountAndSignOut, {
+    successMessage: 'Your account is deleted.',
+  });
+  return { confirmDeletion: () => confirmAndMutate(DELETE_QUESTION), isDeleting: isPending };
 }

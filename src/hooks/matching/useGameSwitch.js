@@ -1,4 +1,4 @@
-import { getGameEligibility } from '@rambla/domain';
+import { ADULT_AGE_YEARS, getAgeEligibility } from '@rambla/domain';
 import { useState } from 'react';
 import { setGameEnabled, undoMatch } from '../../services/matching.service.js';
 import { requestConfirmation } from '../../store/overlayStore.js';
@@ -21,7 +21,7 @@ const UNMATCH_QUESTION = {
 
 export function useGameSwitch() {
   const { birthYear, gameEnabled } = useAccount();
-  const [eligibility] = useState(() => getGameEligibility(birthYear, Date.now()));
+  const [eligibility] = useState(() => getAgeEligibility(birthYear, ADULT_AGE_YEARS, Date.now()));
   const [isOn, saveIsOn, isSaving] = useOptimisticValue(gameEnabled, (backend, value) =>
     setGameEnabled(backend, { gameEnabled: value, hasConfirmedAge: value }),
   );

@@ -1,22 +1,12 @@
+import { DeletionSummary } from '../../components/account/DeletionSummary.js';
 import { Button } from '../../components/ui/Button.js';
-import { Card } from '../../components/ui/Card.js';
-import { IconText } from '../../components/ui/IconText.js';
 import { ListRow } from '../../components/ui/ListRow.js';
-import { QueryView } from '../../components/ui/QueryView.js';
+import { QuerySectionList } from '../../components/ui/QuerySectionList.js';
+import { FooterNote, ScreenFooter } from '../../components/ui/ScreenFooter.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
-import { ScrollContent } from '../../components/ui/ScrollContent.js';
-import { SectionHeader } from '../../components/ui/SectionHeader.js';
 import { ListSkeleton } from '../../components/ui/Skeleton.js';
-import { Column } from '../../components/ui/Stack.js';
-import { Text } from '../../components/ui/Text.js';
 import { useDeleteAccount, useDeletionBlockers } from '../../hooks/account/useAccountDeletion.js';
-
-const DELETE_QUESTION = {
-  title: 'Delete your account?',
-  message: 'This cannot be undone.',
-  confirmLabel: 'Delete for good',
-  cancelLabel: 'Keep my account',
-};
+import { formatCount } from '../../utils/formatText.js';
 
 const BLOCKER_KINDS = {
   order: {
@@ -54,13 +44,13 @@ const BLOCKER_KINDS = {
 
 export function DeleteAccountScreen({ navigation }) {
   const blockersQuery = useDeletionBlockers();
-  const deleteAccount = useDeleteAccount();
+  const blockerCount = blockersQuery.data?.length;
+  const { confirmDeletion, isDeleting } = useDeleteAccount();
 
   function renderBlocker(blocker) {
     const { icon, caption, getRoute } = BLOCKER_KINDS[blocker.kind];
     return (
       <ListRow
-        key={blocker.kind + blocker.id}
         icon={icon}
         title={blocker.name}
         caption={caption}
@@ -69,51 +59,27 @@ export function DeleteAccountScreen({ navigation }) {
     );
   }
 
-  const deleteButton = (
-    <Button
-      label="Delete my account"
-      variant="danger"
-      isDisabled={blockersQuery.data?.length !== 0}
-      isBusy={deleteAccount.isPending}
-      needsConnection
-      onPress={() => deleteAccount.confirmAndMutate(DELETE_QUESTION)}
-    />
-  );
   return (
     <ScreenLayout title="Delete account">
-      <ScrollContent footer={deleteButton}>
-        <Column gap="lg" paddingTop="md" hasGutter>
-          <Text role="heading" variant="heading">
-            What happens
-          </Text>
-          <Card>
-            <IconText
-              icon="trash-outline"
-              text="Your profile, check-ins, posts, photos, memberships, matches and prizes are removed."
-            />
-            <IconText
-              icon="ticket-outline"
-              text="You lose your tickets. Bookings that can still be cancelled are cancelled and refunded."
-            />
-            <IconText
-              icon="storefront-outline"
-              text="Your products, calendars and displays are withdrawn, and your groups get a new host."
-            />
-            <IconText
-              icon="document-text-outline"
-              text="Messages, orders and bookings stay, under “Deleted user”."
-            />
-          </Card>
-        </Column>
-        <QueryView query={blockersQuery} skeleton={<ListSkeleton rowCount={1} />} isCompact>
-          {(blockers) =>
-            blockers.length > 0 && [
-              <SectionHeader key="header" title="Settle these first" />,
-              ...blockers.map(renderBlocker),
-            ]
-          }
-        </QueryView>
-      </ScrollContent>
+      <QuerySectionList
+        queries={[blockersQuery]}
+        sections={[{ title: 'Settle these first', items: blockersQuery.data, renderItem: renderBlocker }]}
+        ListHeaderComponent={<DeletionSummary />}
+        skeleton={<ListSkeleton rowCount={1} />}
+      />
+      <ScreenFooter>
+        {blockerCount > 0 && (
+          <FooterNote text={`First settle the ${formatCount(blockerCount, 'open item')} above.`} />
+        )}
+        <Button
+          label="Delete my account"
+          variant="danger"
+          isDisabled={blockerCount !== 0}
+          isBusy={isDeleting}
+          needsConnection
+          onPress={confirmDeletion}
+        />
+      </ScreenFooter>
     </ScreenLayout>
   );
 }

@@ -1,4 +1,5 @@
 import { createProfileSchema } from '@rambla/domain';
+import { BirthYearFields } from '../../components/account/BirthYearFields.js';
 import { ProfileFields } from '../../components/account/ProfileFields.js';
 import { TermsField } from '../../components/account/TermsField.js';
 import { Form } from '../../components/ui/Form.js';
@@ -7,21 +8,16 @@ import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { Column } from '../../components/ui/Stack.js';
 import { Text } from '../../components/ui/Text.js';
 import { TextButton } from '../../components/ui/TextButton.js';
-import { TextField } from '../../components/ui/TextField.js';
 import { useDeleteAccount } from '../../hooks/account/useAccountDeletion.js';
 import { useCreateProfile } from '../../hooks/account/useProfile.js';
 import { useSignOut } from '../../hooks/auth/useSignIn.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
-const DELETE_QUESTION = {
-  title: 'Delete this account?',
-  message: 'Rambla forgets your e-mail address.',
-  confirmLabel: 'Delete it',
-};
 const EMPTY_PROFILE = {
   displayName: '',
   photoUrl: null,
   birthYear: '',
+  hasConfirmedAge: false,
   interests: [],
   hasAcceptedTerms: false,
 };
@@ -30,7 +26,7 @@ export function ProfileSetupScreen() {
   const form = useSchemaForm(createProfileSchema, EMPTY_PROFILE);
   const createProfile = useCreateProfile();
   const signOut = useSignOut();
-  const deleteAccount = useDeleteAccount();
+  const { confirmDeletion } = useDeleteAccount();
 
   return (
     <ScreenLayout header={null}>
@@ -45,23 +41,10 @@ export function ProfileSetupScreen() {
           <Text color="textSecondary">This is how people see you at a place.</Text>
         </Column>
         <ProfileFields control={form.control}>
-          <TextField
-            control={form.control}
-            name="birthYear"
-            label="Birth year"
-            placeholder="YYYY"
-            hint="Private, and set only once. The matching game is for ages 18 and over."
-            keyboardType="number-pad"
-            autoComplete="birthdate-year"
-            returnKeyType="done"
-          />
+          <BirthYearFields control={form.control} />
         </ProfileFields>
         <TextButton label="Use another account" color="textSecondary" onPress={signOut.mutate} />
-        <TextButton
-          label="Delete this account"
-          color="textSecondary"
-          onPress={() => deleteAccount.confirmAndMutate(DELETE_QUESTION)}
-        />
+        <TextButton label="Delete this account" color="textSecondary" onPress={confirmDeletion} />
       </Form>
     </ScreenLayout>
   );

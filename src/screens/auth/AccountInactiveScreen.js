@@ -1,5 +1,8 @@
+import { Button } from '../../components/ui/Button.js';
 import { EmptyView } from '../../components/ui/EmptyView.js';
+import { ScreenFooter } from '../../components/ui/ScreenFooter.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
+import { useDeleteAccount } from '../../hooks/account/useAccountDeletion.js';
 import { useOwnProfile } from '../../hooks/auth/useSession.js';
 import { useSignOut } from '../../hooks/auth/useSignIn.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
@@ -8,6 +11,7 @@ export function AccountInactiveScreen() {
   const { contactEmail } = usePlatform().legal;
   const isDeleted = useOwnProfile().status === 'deleted';
   const signOut = useSignOut();
+  const { confirmDeletion, isDeleting } = useDeleteAccount();
 
   return (
     <ScreenLayout header={null}>
@@ -22,6 +26,17 @@ export function AccountInactiveScreen() {
         }
         action={{ label: 'Sign out', variant: 'neutral', onPress: signOut.mutate }}
       />
+      {!isDeleted && (
+        <ScreenFooter>
+          <Button
+            label="Delete my account"
+            variant="danger"
+            isBusy={isDeleting}
+            needsConnection
+            onPress={confirmDeletion}
+          />
+        </ScreenFooter>
+      )}
     </ScreenLayout>
   );
 }

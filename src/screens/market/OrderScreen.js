@@ -55,13 +55,7 @@ function OrderPage({ order }) {
         {order.items.map((item) => (
           <OrderItemRow key={item.productId} orderId={order.id} item={item} isEditable={isEditable} />
         ))}
-        {order.note !== '' && (
-          <ListRow
-            icon="create-outline"
-            title={order.note}
-            titleProps={{ variant: 'body', numberOfLines: undefined }}
-          />
-        )}
+        {order.note !== '' && <ListRow icon="create-outline" title={order.note} isSentence />}
         {isSeller ? (
           <ContactRow userId={order.buyerId} roleName="Buyer" />
         ) : (
