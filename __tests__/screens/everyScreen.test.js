@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { addToCart } from '../../src/hooks/market/useCart.js';
+import { ROUTES_BY_SESSION_STATUS } from '../../src/navigation/routes.js';
 import { launchApp } from '../support/app/launchApp.js';
-import {
-  countMissingContent,
-  listScreenVisits,
-  openScreen,
-  returnToMap,
-  waitForContent,
-} from '../support/app/screenVisits.js';
-import { createUsersOfEveryFeature } from '../support/factories/everyFeature.js';
+import { countMissingContent, openScreen, returnToMap, waitForContent } from '../support/app/navigation.js';
+import { createScreenScenario } from '../support/factories/screenScenario.js';
+import { listScreenVisits } from '../support/listScreenVisits.js';
 
 const mockOpenListeners = new Set();
 
@@ -29,7 +26,7 @@ jest.mock('firebase/firestore', () => {
 let scenario;
 
 beforeAll(async () => {
-  scenario = await createUsersOfEveryFeature();
+  scenario = await createScreenScenario();
 });
 
 /** Opens each screen twice, and returns the names of those that were loading in the first frame of the second visit. */
@@ -49,7 +46,13 @@ async function visitScreens(visits) {
   return reloadedScreenNames;
 }
 
-describe.each(['customer', 'owner', 'admin'])('the screens of the %s', (actorName) => {
+test('the visits cover every route of a member', () => {
+  const visitedRouteNames = listScreenVisits(scenario).map(({ routeName }) => routeName);
+
+  expect(new Set(visitedRouteNames)).toEqual(new Set(Object.keys(ROUTES_BY_SESSION_STATUS.member)));
+});
+
+describe.each(['customer', 'owner', 'courier', 'admin'])('the screens of the %s', (actorName) => {
   let reloadedScreenNames;
   let leakedListenerCount;
 
@@ -57,10 +60,11 @@ describe.each(['customer', 'owner', 'admin'])('the screens of the %s', (actorNam
     await launchApp({ user: scenario[actorName] });
     await screen.findByTestId('map');
     returnToMap();
+    await addToCart(scenario.product);
     const initialListenerCount = mockOpenListeners.size;
 
     reloadedScreenNames = await visitScreens(
-      listScreenVisits(scenario).filter(({ user }) => user === scenario[actorName]),
+      listScreenVisits(scenario).filter((visit) => visit.actorName === actorName),
     );
     leakedListenerCount = mockOpenListeners.size - initialListenerCount;
   }, 240_000);

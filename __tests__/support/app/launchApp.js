@@ -51,7 +51,10 @@ export async function setNetworkConnected(isConnected) {
 export async function launchApp({ user, link = null, isOffline = false, adapters } = {}) {
   const platform = { ...createTestPlatform(), ...adapters };
   if (user) {
-    await signInWithCustomToken(platform.backend.auth, await server.auth.createCustomToken(user.id));
+    await signInWithCustomToken(
+      platform.backend.auth,
+      await server.auth.createCustomToken(user.id, user.claims),
+    );
   }
   if (isOffline) {
     await disableNetwork(platform.backend.db);

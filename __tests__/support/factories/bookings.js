@@ -24,9 +24,14 @@ export function buildCalendarInput(overrides) {
   };
 }
 
-export async function createCalendar({ provider, timeZone = 'UTC', ...inputOverrides } = {}) {
+export async function createCalendar({
+  provider,
+  place: existingPlace,
+  timeZone = 'UTC',
+  ...inputOverrides
+} = {}) {
   const owner = provider ?? (await createUser());
-  const place = await createPlace({ creator: owner, location: { timeZone } });
+  const place = existingPlace ?? (await createPlace({ creator: owner, location: { timeZone } }));
   const input = buildCalendarInput({ placeId: place.id, ...inputOverrides });
   await runAction(owner, 'saveCalendar', input);
   return readRecord(`calendars/${input.calendarId}`);

@@ -7,9 +7,9 @@ import { createUser, createUserWithRole } from './account.js';
 import { uploadPhoto } from './photos.js';
 import { createPlace } from './places.js';
 
-/** Creates a place with an approved operator, a new user unless one is given. */
-export async function createVenue(existingUser) {
-  const operator = existingUser ?? (await createUser());
+/** Creates a place with an approved operator. */
+export async function createVenue() {
+  const operator = await createUser();
   const place = await createPlace({ creator: operator });
   await approveRole(server, {
     admin: await createUserWithRole('admin'),

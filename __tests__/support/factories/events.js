@@ -7,9 +7,9 @@ import { createPlace } from './places.js';
 /** Creates an event with one ticket type, and returns the input that saved it. */
 export async function createEvent(
   organiser,
-  { isDraft = false, quantity = 100, priceCents = 65_000, ...inputOverrides } = {},
+  { place: existingPlace, isDraft = false, quantity = 100, priceCents = 65_000, ...inputOverrides } = {},
 ) {
-  const place = await createPlace({ creator: organiser });
+  const place = existingPlace ?? (await createPlace({ creator: organiser }));
   const input = {
     eventId: randomUUID(),
     placeId: place.id,

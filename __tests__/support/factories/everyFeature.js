@@ -1,14 +1,16 @@
+import { range } from 'es-toolkit/math/range';
+import { approveRole } from '../../../dev/seed/support.js';
 import { recomputeHeatScores } from '../../../functions/src/heat/recomputeHeatScores.js';
-import { buildContext, readRecord, runAction } from '../server.js';
+import { buildContext, readRecord, runAction, server } from '../server.js';
 import { getTimeInHours } from '../time.js';
 import { buildProfileInput, createUser, createUserWithRole } from './account.js';
 import { bookSlot, createCalendar, getMorningInDays } from './bookings.js';
-import { createAd, createChest, createPairedDisplay, createSweepstake, createVenue } from './displays.js';
+import { createAd, createChest, createPairedDisplay, createSweepstake } from './displays.js';
 import { buyTickets, createEvent } from './events.js';
 import { buildCourierFulfilment, createOrder, createProduct } from './market.js';
 import { likeUser, setGameEnabled } from './matching.js';
 import { uploadPhoto } from './photos.js';
-import { createCheckIn } from './places.js';
+import { createCheckIn, createPlace } from './places.js';
 import { createGroup, createPost, reportPost, sendMessage } from './social.js';
 
 async function createSocialRecords({ owner, customer, place }) {
@@ -42,9 +44,13 @@ async function createPurchases({ owner, customer, place }) {
   const fulfilment = { ...buildCourierFulfilment(place), note: `For ${customer.displayName}` };
   const orderId = await createOrder(customer, [{ product, qty: 2 }], { fulfilment });
   await runAction(owner, 'startPreparing', { orderId });
-  const calendar = await createCalendar({ provider: owner });
+  const calendar = await createCalendar({
+    provider: owner,
+    place,
+    openHours: range(7).map((weekday) => ({ weekday, start: '07:00', end: '15:00' })),
+  });
   const bookingId = await bookSlot(customer, calendar, getMorningInDays(3));
-  const event = await createEvent(owner, { photoUrl: await uploadPhoto(owner) });
+  const event = await createEvent(owner, { place, photoUrl: await uploadPhoto(owner) });
   const [ticket, refundedTicket] = await buyTickets(customer, event, 2);
   await runAction(owner, 'refundTicket', { ticketId: refundedTicket.id });
   return { product, order: await readRecord(`orders/${orderId}`), calendar, bookingId, event, ticket };
@@ -64,15 +70,21 @@ async function createGiveaways({ owner, customer, place }) {
 }
 
 /** Creates an `owner` who offers everything that Rambla has, and a `customer` who uses all of it. */
-export async function createUsersOfEveryFeature() {
+export async function createUsersOfEveryFeature(placeOverrides) {
   const owner = await createUser({ displayName: 'Odalys Quintanar' });
   const customer = await createUser({ displayName: 'Casimiro Zubizarreta' });
   const scenario = {
     owner,
     customer,
-    place: (await createVenue(owner)).place,
+    place: await createPlace({ creator: owner, ...placeOverrides }),
     admin: await createUserWithRole('admin'),
   };
+  await approveRole(server, {
+    admin: scenario.admin,
+    applicant: owner,
+    role: 'operator',
+    placeId: scenario.place.id,
+  });
   await runAction(null, 'requestSignInCode', { email: owner.email });
 
   return {
