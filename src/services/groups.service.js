@@ -1,4 +1,13 @@
-import { collection, collectionGroup, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import {
+  collection,
+  collectionGroup,
+  doc,
+  documentId,
+  limit,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
 import { defineAction } from './actions.js';
 import { watchDocument, watchDocuments } from './documents.js';
 
@@ -16,6 +25,10 @@ export const handOverGroup = defineAction('social', 'handOverGroup');
 
 export function watchGroup({ db }, { groupId }, observer) {
   return watchDocument(doc(db, 'groups', groupId), observer);
+}
+
+export function watchGroupsById({ db }, { groupIds }, observer) {
+  return watchDocuments(query(collection(db, 'groups'), where(documentId(), 'in', groupIds)), observer);
 }
 
 /** Watches a place's groups, each followed by its subgroups. */

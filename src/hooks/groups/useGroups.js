@@ -1,9 +1,12 @@
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import {
   createGroup,
   joinGroup,
   leaveGroup,
   updateGroup,
   watchGroup,
+  watchGroupsById,
   watchGroupTree,
   watchMembership,
   watchMemberships,
@@ -14,6 +17,8 @@ import { useLiveList, useLiveQuery } from '../useLiveQuery.js';
 import { useServiceMutation } from '../useServiceMutation.js';
 
 const TREE_PAGE_SIZE = 40;
+// The most values that Firestore accepts in an `in` filter.
+const MAX_JOINED_GROUP_COUNT = 30;
 
 export function useGroup(groupId) {
   return useLiveQuery('group', watchGroup, { groupId }, { isEnabled: Boolean(groupId) });
@@ -25,6 +30,22 @@ export function useGroupTree(placeId) {
 
 export function useOwnMemberships(placeId) {
   return useLiveQuery('ownMemberships', watchOwnMemberships, { placeId, userId: useUserId() });
+}
+
+/** Returns the user's groups at `placeId`, in the order of the tree. `requiredGroupId` is among them, unless it is null. */
+export function useJoinedGroups(placeId, requiredGroupId) {
+  const { data: memberships = [] } = useOwnMemberships(placeId);
+  const joinedIds = memberships.filter(({ state }) => state === 'member').map(({ groupId }) => groupId);
+  const groupIds = uniq([requiredGroupId, ...joinedIds])
+    .filter(Boolean)
+    .slice(0, MAX_JOINED_GROUP_COUNT);
+  const { data: groups = [] } = useLiveQuery(
+    'groupsById',
+    watchGroupsById,
+    { groupIds },
+    { isEnabled: groupIds.length > 0 },
+  );
+  return sortBy(groups, ['treePath']);
 }
 
 export function useOwnMembership(groupId) {

@@ -3,7 +3,7 @@ import { GroupFields } from '../../components/groups/GroupFields.js';
 import { FormLayout } from '../../components/ui/FormLayout.js';
 import { OptionCardsField } from '../../components/ui/OptionCardsField.js';
 import { SelectField } from '../../components/ui/SelectField.js';
-import { useCreateGroup, useGroupTree, useOwnMemberships } from '../../hooks/groups/useGroups.js';
+import { useCreateGroup, useJoinedGroups } from '../../hooks/groups/useGroups.js';
 import { useRandomId } from '../../hooks/useRandomId.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
@@ -23,13 +23,8 @@ export function CreateGroupScreen({ navigation, route }) {
     privacy: 'public',
   });
   const createGroup = useCreateGroup();
-  const { data: groups = [] } = useGroupTree(placeId);
-  const { data: memberships = [] } = useOwnMemberships(placeId);
-
-  const isMemberOf = (group) =>
-    memberships.some(({ groupId, state }) => groupId === group.id && state === 'member');
-  const parentOptions = groups
-    .filter((group) => isMemberOf(group) && group.depth < MAX_GROUP_DEPTH)
+  const parentOptions = useJoinedGroups(placeId, parentId)
+    .filter(({ depth }) => depth < MAX_GROUP_DEPTH)
     .map(({ id, name }) => ({ value: id, label: name }));
 
   return (
