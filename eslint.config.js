@@ -25,6 +25,12 @@ const PROPERTIES_MISSING_IN_HERMES = [
   { property: 'formatToParts' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it on every platform.' }));
 
+// A phone lacks these, and the later ones would hide a missing import or variable from no-undef.
+const BROWSER_GLOBALS =
+  'crypto window document localStorage location name event navigation origin status Image Keyboard StyleSheet'.split(
+    ' ',
+  );
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'test-results/']),
   expoConfig,
@@ -59,7 +65,7 @@ export default defineConfig([
     files: ['src/**/*.js', 'functions/domain/**/*.js'],
     rules: {
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
-      'no-restricted-globals': ['error', 'crypto', 'window', 'document', 'localStorage', 'location', 'name'],
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
     },
   },
   { files: ['index.js', 'functions/**/*.js'], rules: restrictImports() },

@@ -1,10 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math/range';
 import { disableNetwork } from 'firebase/firestore';
 import * as pickByHashModule from '../../src/utils/pickByHash.js';
 import { fillField, pressButton, selectTab, waitForTextRemoval } from '../support/app/interactions.js';
 import { launchApp, restartApp } from '../support/app/launchApp.js';
 import { createUser } from '../support/factories/account.js';
-import { createGroup, createGroupMember, writeMessage } from '../support/factories/social.js';
+import {
+  createGroup,
+  createGroupMember,
+  openChatRequest,
+  sendMessage,
+  writeMessage,
+} from '../support/factories/social.js';
 import { db, listRecords, runAction } from '../support/server.js';
 import { getTimeInHours } from '../support/time.js';
 
@@ -156,4 +163,15 @@ test('a notification that was read no longer counts on the tab', async () => {
   await pressButton('Back');
 
   expect(await screen.findByLabelText('Chats')).toBeOnTheScreen();
+});
+
+test('a full page of newer requests does not hide the chats', async () => {
+  for (const sender of await Promise.all(range(20).map(() => createUser()))) {
+    await sendMessage(sender, (await openChatRequest(sender, user)).id);
+  }
+  await launchApp({ user });
+
+  await selectTab(/^Chats/);
+
+  expect(await screen.findByText('Chess table')).toBeOnTheScreen();
 });

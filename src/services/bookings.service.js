@@ -31,6 +31,14 @@ export function watchCustomerBookings({ db }, { userId, rowLimit }, observer) {
   );
 }
 
+export function watchProviderRequests({ db }, { userId, rowLimit }, observer) {
+  return watchBookings(
+    db,
+    [where('providerId', '==', userId), where('status', '==', 'requested'), limit(rowLimit)],
+    observer,
+  );
+}
+
 /** Watches the bookings of a provider's calendar that have `statuses` and, if it is given, touch the local `date`. */
 export function watchCalendarBookings({ db }, { userId, calendarId, statuses, date, rowLimit }, observer) {
   const filters = [

@@ -60,6 +60,12 @@ export const COLORS = {
   }),
 };
 
+/** Fades in above a text, and behind it keeps a contrast of 4.5 even on a white photo. */
+export const TEXT_SCRIM_GRADIENT = {
+  colors: [0, 0.64, 0.85].map((opacity) => applyOpacity(SCRIM, opacity)),
+  locations: [0, 0.4, 1],
+};
+
 export const QR_COLORS = { foreground: '#000000', background: '#FFFFFF' };
 
 export const CELEBRATION_GRADIENT = ['#0B0C11', '#1F1B3A', '#3A2B58'];

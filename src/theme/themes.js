@@ -15,6 +15,7 @@ export const SIZES = {
   chip: 36,
   touchTarget: 44,
   button: 52,
+  buttonWidth: 148,
   header: 60,
   tabBar: 56,
   avatarSmall: 30,
@@ -25,6 +26,8 @@ export const SIZES = {
   thumbnail: 56,
   draftPhoto: 78,
 };
+
+export const POSTER_ASPECT_RATIO = 16 / 9;
 
 export const DURATIONS_MS = { short: 160, medium: 260 };
 

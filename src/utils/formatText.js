@@ -42,6 +42,11 @@ export function formatShortAddress(address) {
   return joinDetails(...address.split(', ').slice(0, 2));
 }
 
+/** A sentence that starts with a Hebrew or Arabic name would otherwise be laid out from right to left. */
+export function forceLeftToRight(text) {
+  return /^[\u0590-\u08ff]/.test(text) ? `\u200e${text}` : text;
+}
+
 export function getInitial(text) {
   return sliceGraphemes(text, 1).toUpperCase();
 }

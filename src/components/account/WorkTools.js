@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useOwnProfile } from '../../hooks/auth/useSession.js';
+import { useProviderRequests } from '../../hooks/bookings/useBookings.js';
 import { useSellerOrders } from '../../hooks/market/useOrders.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { CountBadge } from '../ui/Badge.js';
@@ -77,6 +78,7 @@ export function WorkTools() {
   const tools = TOOLS.filter((tool) => !tool.roles || tool.roles.some((role) => roles.includes(role)));
   const waitingCounts = {
     SellerOrders: useSellerOrders('new', { isEnabled: roles.includes('seller') }).data?.length,
+    OwnCalendars: useProviderRequests({ isEnabled: roles.includes('provider') }).data?.length,
   };
 
   return (

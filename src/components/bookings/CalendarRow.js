@@ -21,7 +21,7 @@ export function CalendarRow({ calendar, ...rowProps }) {
     <ListRow
       leading={<CalendarThumbnail record={calendar} />}
       title={calendar.title}
-      caption={joinDetails(place?.name, describeCalendarPrice(calendar))}
+      caption={joinDetails(describeCalendarPrice(calendar), place?.name)}
       {...rowProps}
     />
   );

@@ -1,8 +1,10 @@
 import {
+  addToLocalDate,
   getLocalDate,
   hasOverlapWithAny,
   isDateOffered,
   isSlotOffered,
+  listLocalDates,
   listOpenHours,
   listSlots,
 } from '@rambla/domain';
@@ -19,9 +21,17 @@ import { QueryView } from '../ui/QueryView.js';
 import { ScrollContent } from '../ui/ScrollContent.js';
 import { CardSkeleton } from '../ui/Skeleton.js';
 
+/** Returns the first date of the week from `today` on which `calendar` still offers a slot, or `today`. */
+function findFirstOfferedDate(calendar, today, now) {
+  const hasOfferedSlot = (date) =>
+    isDateOffered(calendar, date, today) &&
+    listSlots(calendar, date).some((slot) => isSlotOffered(calendar, slot, now));
+  return listLocalDates(today, addToLocalDate(today, 1, 'week')).find(hasOfferedSlot) ?? today;
+}
+
 export function SlotPicker({ calendar, checkout, now }) {
   const today = getLocalDate(now, calendar.timeZone);
-  const [date, setDate] = useState(today);
+  const [date, setDate] = useState(() => findFirstOfferedDate(calendar, today, now));
   const [selectedStart, setSelectedStart] = useState(null);
   const takenQuery = useTakenIntervals(calendar.id, [date]);
   const daySlots = useMemo(() => listSlots(calendar, date), [calendar, date]);
@@ -51,9 +61,7 @@ export function SlotPicker({ calendar, checkout, now }) {
 
   function renderSlots() {
     if (!slots.some(({ isOpen }) => isOpen)) {
-      return (
-        <EmptyView icon="time-outline" tone="neutral" title="No open times" message="Try another day." />
-      );
+      return <EmptyView title="No open times" message="Try another day." isCompact />;
     }
     return <SlotGrid slots={slots} onPress={(slot) => setSelectedStart(slot.start)} />;
   }

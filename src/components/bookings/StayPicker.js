@@ -18,7 +18,7 @@ import { MonthGrid } from './MonthGrid.js';
 import { PeriodPager } from './PeriodPager.js';
 import { useTakenIntervals } from '../../hooks/bookings/useCalendars.js';
 import { describeStay } from '../../utils/describeBooking.js';
-import { formatCount } from '../../utils/formatText.js';
+import { formatCount, formatPrice } from '../../utils/formatText.js';
 import { DATE_FORMAT, getForeignZoneName } from '../../utils/formatTime.js';
 import { Card } from '../ui/Card.js';
 import { QueryView } from '../ui/QueryView.js';
@@ -107,6 +107,12 @@ export function StayPicker({ calendar, checkout, now }) {
         <Card>
           <SummaryRow label="Arrive" value={describeDay(arrivalDate, `from ${calendar.arrivalTime}`)} />
           <SummaryRow label="Leave" value={describeDay(departureDate, `by ${calendar.departureTime}`)} />
+          {choice && calendar.priceCents > 0 && (
+            <SummaryRow
+              label="Nights"
+              value={`${choice.unitCount} × ${formatPrice(calendar.priceCents, calendar.currency)}`}
+            />
+          )}
           {zoneName && <SummaryRow label="Clock" value={zoneName} />}
           {calendar.minNights > 1 && (
             <SummaryRow label="Shortest stay" value={formatCount(calendar.minNights, 'night')} />

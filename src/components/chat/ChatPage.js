@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatFooter } from './ChatFooter.js';
 import { DirectChatHeader, GroupChatHeader } from './ChatHeader.js';
 import { MessageList } from './MessageList.js';
+import { MessagesSkeleton } from './MessagesSkeleton.js';
 import { useUserId } from '../../hooks/auth/useSession.js';
 import { useMarkAsRead } from '../../hooks/chat/useChatState.js';
 import { useGroup } from '../../hooks/groups/useGroups.js';
@@ -12,7 +13,6 @@ import { EmptyView } from '../ui/EmptyView.js';
 import { QueryView } from '../ui/QueryView.js';
 import { ScreenFooter } from '../ui/ScreenFooter.js';
 import { ScreenLayout } from '../ui/ScreenLayout.js';
-import { ListSkeleton } from '../ui/Skeleton.js';
 import { Column } from '../ui/Stack.js';
 
 /** The chat of a group or of two users. */
@@ -52,7 +52,7 @@ export function ChatPage({ conversation, messagesQuery }) {
         style={styles.body}
       >
         <Column style={styles.body}>
-          <QueryView query={messagesQuery} skeleton={<ListSkeleton />}>
+          <QueryView query={messagesQuery} skeleton={<MessagesSkeleton />}>
             {renderMessages}
           </QueryView>
         </Column>

@@ -4,7 +4,7 @@ import { useUser } from '../../hooks/account/useProfile.js';
 import { useAccount, useUserId } from '../../hooks/auth/useSession.js';
 import { useGroup } from '../../hooks/groups/useGroups.js';
 import { describeMessage } from '../../utils/describeMessage.js';
-import { getFirstName } from '../../utils/formatText.js';
+import { forceLeftToRight, getFirstName } from '../../utils/formatText.js';
 import { formatRecentTime } from '../../utils/formatTime.js';
 import { GroupAvatar } from '../groups/GroupIdentity.js';
 import { Avatar } from '../ui/Avatar.js';
@@ -69,7 +69,7 @@ function LastMessage({ conversation: { kind, lastMessage }, color }) {
 
   return (
     <Text variant="caption" color={color} numberOfLines={1}>
-      {isOwn ? 'You: ' : otherPrefix}
+      {isOwn ? 'You: ' : forceLeftToRight(otherPrefix)}
       {lastMessage ? describeMessage(lastMessage) : 'Say hello'}
     </Text>
   );

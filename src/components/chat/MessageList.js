@@ -4,12 +4,10 @@ import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { MessageRow } from './MessageRow.js';
 import { useNow } from '../../hooks/useNow.js';
-import { SPACING } from '../../theme/themes.js';
 import { formatDay } from '../../utils/formatTime.js';
 
 // Starts at the newest message, follows new ones while it is near, and holds still when older ones load.
 const CHAT_SCROLLING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
-const CONTENT_STYLE = { paddingBottom: SPACING.md };
 
 /** `messages` are oldest first. */
 export function MessageList({ messages, isHost, onLoadOlder }) {
@@ -52,7 +50,6 @@ export function MessageList({ messages, isHost, onLoadOlder }) {
       onStartReached={onLoadOlder}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={CONTENT_STYLE}
     />
   );
 }

@@ -5,6 +5,7 @@ import { MessageBubble } from './MessageBubble.js';
 import { useUser } from '../../hooks/account/useProfile.js';
 import { useUserId } from '../../hooks/auth/useSession.js';
 import { useDeliverMessage } from '../../hooks/chat/useOutbox.js';
+import { SPACING } from '../../theme/themes.js';
 import { getFirstName } from '../../utils/formatText.js';
 import { TIME_FORMAT } from '../../utils/formatTime.js';
 import { pickByHash } from '../../utils/pickByHash.js';
@@ -22,7 +23,7 @@ export const MessageRow = memo(function MessageRow({ dayLabel, ...bubbleProps })
   const isOwn = bubbleProps.message.senderId === useUserId();
 
   return (
-    <Column gap="md" hasGutter paddingTop="md">
+    <Column gap="md" hasGutter paddingTop="xs" style={{ paddingBottom: SPACING.sm }}>
       {dayLabel && <Divider label={dayLabel} />}
       {isOwn ? (
         <Column gap="xs" align="flex-end">

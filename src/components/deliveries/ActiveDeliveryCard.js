@@ -41,7 +41,12 @@ export function ActiveDeliveryCard({ delivery }) {
           <Text variant="title">{formatMoney(feeCents, currency)}</Text>
           <Badge tone="accent" label={isPickedUp ? 'Picked up' : 'Accepted'} />
         </Row>
-        <UnitProgress doneCount={isPickedUp ? 2 : 1} totalCount={3} />
+        <Column gap="sm">
+          <UnitProgress doneCount={isPickedUp ? 2 : 1} totalCount={3} />
+          <Text variant="label" color="textTertiary">
+            {isPickedUp ? 'Next: hand it to the buyer' : 'Next: pick it up'}
+          </Text>
+        </Column>
         {place && (
           <TripStop
             title={place.name}
@@ -95,6 +100,7 @@ function PickupButtons({ orderId }) {
     <Row gap="sm">
       <Button
         label="Release"
+        isSmall
         variant="outline"
         isBusy={releaseDelivery.isPending}
         needsConnection
@@ -102,6 +108,7 @@ function PickupButtons({ orderId }) {
       />
       <Button
         label="Mark picked up"
+        isSmall
         isFlexible
         isBusy={pickUpDelivery.isPending}
         needsConnection
@@ -123,6 +130,7 @@ function DropOffButtons({ orderId }) {
     <Row gap="sm">
       <Button
         label="Failed"
+        isSmall
         variant="outline"
         isBusy={failDelivery.isPending}
         needsConnection
@@ -130,6 +138,7 @@ function DropOffButtons({ orderId }) {
       />
       <Button
         label="Mark delivered"
+        isSmall
         isFlexible
         needsConnection
         onPress={() => navigation.navigate('Handover', { orderId })}

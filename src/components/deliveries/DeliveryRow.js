@@ -1,7 +1,8 @@
-import { formatMoney } from '@rambla/domain';
+import { formatDeviceTime, formatMoney } from '@rambla/domain';
 import { useAcceptDelivery } from '../../hooks/deliveries/useDeliveries.js';
 import { usePlace } from '../../hooks/places/usePlaces.js';
 import { formatDistance, joinDetails } from '../../utils/formatText.js';
+import { DATE_FORMAT } from '../../utils/formatTime.js';
 import { PlaceThumbnail } from '../places/PlacePhoto.js';
 import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
@@ -13,7 +14,8 @@ const BADGES_BY_STATUS = {
 };
 
 /** An open job, which can be accepted, or a finished one. */
-export function DeliveryRow({ delivery: { orderId, placeId, feeCents, currency, tripMeters, status } }) {
+export function DeliveryRow({ delivery }) {
+  const { orderId, placeId, feeCents, currency, tripMeters, status, updatedAt } = delivery;
   const { data: place } = usePlace(placeId);
   const acceptDelivery = useAcceptDelivery();
 
@@ -21,7 +23,10 @@ export function DeliveryRow({ delivery: { orderId, placeId, feeCents, currency, 
     <ListRow
       leading={<PlaceThumbnail place={place} />}
       title={formatMoney(feeCents, currency)}
-      caption={joinDetails(place?.name, `${formatDistance(tripMeters)} trip`)}
+      caption={joinDetails(
+        status === 'open' ? `${formatDistance(tripMeters)} trip` : formatDeviceTime(updatedAt, DATE_FORMAT),
+        place?.name,
+      )}
       actions={
         status === 'open' ? (
           <Button

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { TicketBadge } from './TicketBadge.js';
 import { useAttendees } from '../../hooks/events/useTickets.js';
+import { SPACING } from '../../theme/themes.js';
 import { UserRow } from '../account/UserRow.js';
 import { Button } from '../ui/Button.js';
 import { EmptyView } from '../ui/EmptyView.js';
@@ -44,6 +45,7 @@ export function AttendeeList({ eventId, requiresName, actionLabel, onAction }) {
       </Column>
       <QueryList
         query={attendeesQuery}
+        contentContainerStyle={{ paddingTop: SPACING.xs }}
         keyboardDismissMode="on-drag"
         skeleton={<ListSkeleton />}
         empty={

@@ -39,6 +39,11 @@ export function DoorCamera({ isCompact, onCode, onTypeCode }) {
   return (
     <View style={[styles.viewfinder, isCompact ? styles.compact : styles.expanded]}>
       {permissionStatus === 'granted' && isFocused && <QrScanner isTorchOn={isTorchOn} onCode={onCode} />}
+      {!isCompact && (
+        <View style={styles.aimingArea}>
+          <View style={styles.aimingFrame} />
+        </View>
+      )}
       <View style={styles.torch}>
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
@@ -61,6 +66,14 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.scrim,
   },
   compact: { height: sizes.avatarLarge },
-  expanded: { flex: 1 },
+  expanded: { flex: 1, marginBottom: spacing.md },
+  aimingArea: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  aimingFrame: {
+    width: '70%',
+    aspectRatio: 1,
+    borderRadius: radii.sheet,
+    borderWidth: sizes.stroke,
+    borderColor: colors.onMedia,
+  },
   torch: { position: 'absolute', right: spacing.md, bottom: spacing.gutter },
 });

@@ -45,7 +45,7 @@ export function EventPage({ event }) {
         label={typeName}
         value={qty}
         max={Math.min(remainingCount, qty + MAX_TICKETS_PER_PURCHASE - ticketCount)}
-        isDisabled={!isOnSale || checkout.status !== 'idle'}
+        isDisabled={checkout.status !== 'idle'}
         onChange={(value) => setQuantities({ ...quantities, [id]: value })}
       />
     );
@@ -54,7 +54,9 @@ export function EventPage({ event }) {
         key={id}
         title={typeName}
         caption={joinDetails(formatPrice(priceCents, currency), isLow && `${remainingCount} left`)}
-        actions={remainingCount === 0 && qty === 0 ? <Badge tone="danger" label="Sold out" /> : stepper}
+        actions={
+          remainingCount === 0 && qty === 0 ? <Badge tone="danger" label="Sold out" /> : isOnSale && stepper
+        }
       />
     );
   }

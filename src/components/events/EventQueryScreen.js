@@ -1,4 +1,3 @@
-import { POSTER_ASPECT_RATIO } from './EventPoster.js';
 import { useEvent } from '../../hooks/events/useEvents.js';
 import { QueryScreen } from '../ui/QueryScreen.js';
 import { CardSkeleton } from '../ui/Skeleton.js';
@@ -8,7 +7,7 @@ export function EventQueryScreen({ eventId, ...screenProps }) {
   return (
     <QueryScreen
       query={useEvent(eventId)}
-      skeleton={<CardSkeleton aspectRatio={POSTER_ASPECT_RATIO} />}
+      skeleton={<CardSkeleton />}
       forbiddenMessage="This event is not published, or the link is wrong."
       {...screenProps}
     />

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { partition } from 'es-toolkit/array/partition';
 import { unionBy } from 'es-toolkit/array/unionBy';
-import { EventPoster, EventRow, POSTER_ASPECT_RATIO } from './EventPoster.js';
+import { StyleSheet } from 'react-native';
+import { EventPoster, EventRow } from './EventPoster.js';
 import { useStoredTickets, useTicketHistory } from '../../hooks/events/useTickets.js';
 import { useNowAtDeadlines } from '../../hooks/useNow.js';
+import { SPACING } from '../../theme/themes.js';
 import { formatCount, joinDetails } from '../../utils/formatText.js';
 import { DATE_TIME_FORMAT, formatPlaceTime } from '../../utils/formatTime.js';
 import { Button } from '../ui/Button.js';
@@ -49,9 +51,9 @@ export function MyTickets({ emptyAction }) {
   );
   const renderFeatured = (event) => (
     <Column paddingTop="sm" hasGutter>
-      <Card>
-        <EventPoster event={event} />
-        <Row gap="md">
+      <Card style={styles.featuredCard}>
+        <EventPoster event={event} style={styles.featuredPoster} />
+        <Row gap="md" style={styles.featuredDetails}>
           <Column gap="xxs" isFlexible>
             <Text variant="subtitle">{event.title}</Text>
             <Caption content={describeEvent(event)} />
@@ -71,7 +73,7 @@ export function MyTickets({ emptyAction }) {
         { title: 'Ended or refunded', items: closedEvents, renderItem: renderRow },
       ]}
       onEndReached={historyQuery.loadMore}
-      skeleton={<CardSkeleton aspectRatio={POSTER_ASPECT_RATIO} />}
+      skeleton={<CardSkeleton />}
       empty={
         <EmptyView
           icon="ticket-outline"
@@ -83,3 +85,9 @@ export function MyTickets({ emptyAction }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  featuredCard: { gap: 0, padding: 0, overflow: 'hidden' },
+  featuredPoster: { borderRadius: 0 },
+  featuredDetails: { padding: SPACING.lg },
+});

@@ -1,7 +1,8 @@
+import { TicketBadge } from './TicketBadge.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
 import { formatPlaceTime, TIME_FORMAT } from '../../utils/formatTime.js';
-import { UserRow } from '../account/UserRow.js';
+import { UserCard } from '../account/UserCard.js';
 import { ScrollContent } from '../ui/ScrollContent.js';
 import { Column } from '../ui/Stack.js';
 import { StatusIcon } from '../ui/StatusIcon.js';
@@ -68,11 +69,10 @@ export function ScanResult({ scan: { result, ticket, error }, timeZone }) {
         </Text>
       </Column>
       {ticket && (
-        <UserRow
+        <UserCard
           userId={ticket.holderId}
           caption={`${ticket.ticketTypeName} ticket`}
-          hasDivider={false}
-          onPress={null}
+          badge={result !== 'admit' && <TicketBadge ticket={ticket} />}
         />
       )}
     </ScrollContent>

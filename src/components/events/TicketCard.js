@@ -2,6 +2,7 @@ import { formatInTimeZone } from '@rambla/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { TicketBadge } from './TicketBadge.js';
+import { useOwnProfile } from '../../hooks/auth/useSession.js';
 import { FEATURE_GRADIENT, QR_COLORS } from '../../theme/colors.js';
 import { FixedTheme, useStyles } from '../../theme/ThemeProvider.js';
 import { joinDetails, splitAddress } from '../../utils/formatText.js';
@@ -15,6 +16,7 @@ const QR_SIZE = 236;
 
 export function TicketCard({ ticket }) {
   const styles = useStyles(createStyles);
+  const holderName = useOwnProfile().displayName;
   const { title, placeName, address, startsAt, timeZone } = ticket.event;
 
   return (
@@ -30,13 +32,19 @@ export function TicketCard({ ticket }) {
         </Column>
       </LinearGradient>
       <FixedTheme themeName="light">
-        <Column gap="md" style={styles.body}>
+        <Column gap="xs" style={styles.body}>
           <Row gap="md" align="flex-start" justify="space-between" isWrapping>
             <TicketFact label="Date" value={formatInTimeZone(startsAt, timeZone, DATE_FORMAT)} />
             <TicketFact label="Starts" value={formatPlaceTime(startsAt, timeZone, TIME_FORMAT)} />
             <TicketFact label="Ticket" value={ticket.ticketTypeName} />
           </Row>
-          <Divider />
+          <Row gap="sm" style={styles.perforation}>
+            <View style={styles.notch} />
+            <Column isFlexible>
+              <Divider />
+            </Column>
+            <View style={styles.notch} />
+          </Row>
           <Column gap="sm" align="center">
             <View style={ticket.status !== 'valid' && styles.invalidCode}>
               <QrCode value={ticket.code} size={QR_SIZE} label="Ticket QR code" />
@@ -44,7 +52,12 @@ export function TicketCard({ ticket }) {
             <Text variant="code" selectable>
               {ticket.code.match(/.{4}/g).join(' ')}
             </Text>
-            <TicketBadge ticket={ticket} />
+            <Row gap="sm" justify="center" isWrapping>
+              <Text color="textSecondary" align="center">
+                {holderName}
+              </Text>
+              <TicketBadge ticket={ticket} />
+            </Row>
           </Column>
         </Column>
       </FixedTheme>
@@ -72,5 +85,13 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
   },
   header: { padding: spacing.gutter, paddingTop: sizes.header },
   body: { padding: spacing.gutter, backgroundColor: QR_COLORS.background },
+  // Half of each notch lies outside the card, which cuts it off.
+  perforation: { marginHorizontal: -1.5 * spacing.gutter },
+  notch: {
+    width: spacing.gutter,
+    height: spacing.gutter,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
+  },
   invalidCode: { opacity: 0.25 },
 });

@@ -1,3 +1,4 @@
+import { JoinRequestCard } from './JoinRequestCard.js';
 import { useUser } from '../../hooks/account/useProfile.js';
 import { useHostTools } from '../../hooks/groups/useHostTools.js';
 import { showMenu } from '../../store/overlayStore.js';
@@ -8,7 +9,11 @@ import { IconButton } from '../ui/IconButton.js';
 
 /** A member, requester or removed member of a group, with the host's tools if the user `isHost`. */
 export function MemberRow({ membership, isHost }) {
-  const { userId, role } = membership;
+  const { userId, role, state } = membership;
+
+  if (state === 'requested') {
+    return <JoinRequestCard key={userId} membership={membership} />;
+  }
 
   if (role === 'host') {
     return <UserRow userId={userId} trailing={<Badge tone="accent" label="Host" />} />;
@@ -17,31 +22,10 @@ export function MemberRow({ membership, isHost }) {
 }
 
 function HostActions({ membership: { groupId, userId, state } }) {
-  const { approveMember, declineMember, removeMember, liftRemoval, handOverGroup } = useHostTools();
+  const { removeMember, liftRemoval, handOverGroup } = useHostTools();
   const displayName = useUser(userId).data?.displayName;
   const input = { groupId, memberId: userId };
 
-  if (state === 'requested') {
-    return (
-      <>
-        <IconButton
-          icon="close"
-          label={`Decline ${displayName}`}
-          isDisabled={declineMember.isPending}
-          onPress={() => declineMember.mutate(input)}
-        />
-        <Button
-          label="Approve"
-          accessibilityLabel={`Approve ${displayName}`}
-          variant="neutral"
-          isSmall
-          isBusy={approveMember.isPending}
-          needsConnection
-          onPress={() => approveMember.mutate(input)}
-        />
-      </>
-    );
-  }
   if (state === 'removed') {
     return (
       <Button

@@ -6,6 +6,7 @@ import { HeatScore } from './HeatScore.js';
 import { useAccount } from '../../hooks/auth/useSession.js';
 import { useActiveCheckIn } from '../../hooks/checkIns/useCheckIns.js';
 import { useHotRegions } from '../../hooks/heat/useHotRegions.js';
+import { useFindPlaceAction } from '../../hooks/places/useFindPlaceAction.js';
 import { usePlace } from '../../hooks/places/usePlaces.js';
 import { formatDistance, getAreaName, joinDetails } from '../../utils/formatText.js';
 import { PlaceThumbnail } from '../places/PlacePhoto.js';
@@ -21,7 +22,7 @@ import { Text } from '../ui/Text.js';
 const REGION_PAGE_SIZE = 5;
 
 export function HotList() {
-  const navigation = useNavigation();
+  const findPlaceAction = useFindPlaceAction();
   const origin = useAccount().lastCheckIn;
   const { data: originPlace } = usePlace(origin?.placeId);
   const [isNearestFirst, setIsNearestFirst] = useState(false);
@@ -82,7 +83,7 @@ export function HotList() {
             icon="flame-outline"
             title="Nothing is hot yet"
             message="Places heat up as people check in. Scores update every 15 minutes."
-            action={{ label: 'Open the map', onPress: () => navigation.navigate('Map') }}
+            action={findPlaceAction}
           />
         }
       />

@@ -33,9 +33,16 @@ export function OrderItemRow({ orderId, item, isEditable }) {
             onChange={setReceivedQty}
           />
         ) : (
-          getOutstandingQty(item) > 0 && <Badge tone="warning" icon="time-outline" label="To come" />
+          <ItemBadge item={item} />
         )
       }
     />
   );
+}
+
+function ItemBadge({ item }) {
+  if (item.receivedQty === item.qty) {
+    return <Badge tone="success" icon="checkmark" label="Received" />;
+  }
+  return getOutstandingQty(item) > 0 && <Badge tone="warning" icon="time-outline" label="To come" />;
 }

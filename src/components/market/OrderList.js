@@ -10,7 +10,6 @@ import { Caption } from '../ui/Caption.js';
 import { ListRow } from '../ui/ListRow.js';
 import { QueryList } from '../ui/QueryList.js';
 import { ListSkeleton } from '../ui/Skeleton.js';
-import { Column } from '../ui/Stack.js';
 
 export function OrderList(listProps) {
   const now = useNow(MINUTE_MS);
@@ -31,19 +30,23 @@ function OrderRow({ order, now }) {
     <ListRow
       leading={<ProductThumbnail product={firstProduct} />}
       title={`Order ${order.number}`}
-      caption={order.items.map(({ qty, title }) => `${qty} × ${title}`).join(', ')}
-      trailing={
-        <Column gap="xs" align="flex-end">
-          <OrderBadge order={order} />
+      titleAccessory={<OrderBadge order={order} />}
+      caption={
+        <>
+          <Caption
+            content={order.items.map(({ qty, title }) => `${qty} × ${title}`).join(', ')}
+            numberOfLines={2}
+          />
           <Caption
             content={joinDetails(
               formatPrice(order.totalCents, order.currency),
+              order.delivery === 'courier' ? 'Courier' : 'Pickup',
               formatRecentTime(order.createdAt, now),
             )}
+            color="textTertiary"
           />
-        </Column>
+        </>
       }
-      hasChevron={false}
       onPress={() => navigation.navigate('Order', { orderId: order.id })}
     />
   );

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { ScoreRing } from './ScoreRing.js';
 import { useUser } from '../../hooks/account/useProfile.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { formatCount } from '../../utils/formatText.js';
 import { InterestTags } from '../account/InterestTags.js';
@@ -25,7 +26,7 @@ export function GameCard({ card: { userId, score, sharedInterests }, regionName 
       <Column gap="md" style={styles.details}>
         <Row gap="md">
           <Column gap="xxs" isFlexible>
-            <Text role="heading" variant="heading" numberOfLines={2}>
+            <Text role="heading" variant={useIsNarrowScreen() ? 'title' : 'heading'} numberOfLines={2}>
               {user?.displayName ?? ' '}
             </Text>
             <Text color="textSecondary">{regionName}</Text>

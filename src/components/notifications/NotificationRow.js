@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useUser } from '../../hooks/account/useProfile.js';
+import { forceLeftToRight, joinDetails } from '../../utils/formatText.js';
 import { formatRecentTime } from '../../utils/formatTime.js';
 import { NOTIFICATION_TYPES } from '../../utils/notificationTypes.js';
-import { Badge } from '../ui/Badge.js';
+import { Caption } from '../ui/Caption.js';
 import { IconDisc } from '../ui/IconDisc.js';
 import { ListRow } from '../ui/ListRow.js';
 
@@ -19,10 +20,14 @@ export function NotificationRow({ notification, now }) {
   return (
     <ListRow
       leading={<IconDisc icon={details.icon} tone={isUnread ? 'accent' : 'neutral'} />}
-      title={details.text}
+      title={forceLeftToRight(details.text)}
       isSentence
-      caption={formatRecentTime(createdAt, now)}
-      trailing={isUnread && <Badge tone="accent" label="New" />}
+      caption={
+        <Caption
+          content={joinDetails(isUnread && 'New', formatRecentTime(createdAt, now))}
+          color={isUnread ? 'accentText' : 'textTertiary'}
+        />
+      }
       onPress={() => navigation.navigate(...details.route)}
     />
   );

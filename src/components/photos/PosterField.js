@@ -5,7 +5,7 @@ import { Column } from '../ui/Stack.js';
 import { PhotoCard } from '../ui/Thumbnail.js';
 
 /** The `photoUrl` of a form as a wide picture of `aspectRatio`. */
-export function PosterField({ control, label, detail = 'Optional', aspectRatio = 16 / 9 }) {
+export function PosterField({ control, label, detail = 'Optional', aspectRatio }) {
   const { errors } = useFormState({ control, name: 'photoUrl' });
 
   return (

@@ -1,11 +1,12 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlacePhoto } from './PlacePhoto.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
+import { TEXT_SCRIM_GRADIENT } from '../../theme/colors.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
-import { SIZES } from '../../theme/themes.js';
 import { formatShortAddress } from '../../utils/formatText.js';
 import { Fade } from '../ui/Fade.js';
-import { Column } from '../ui/Stack.js';
 import { COMPACT_FONT_SCALE_LIMIT, Text } from '../ui/Text.js';
 
 export const COVER_HEIGHT = 176;
@@ -16,14 +17,13 @@ export function PlaceCover({ place }) {
   const { top } = useSafeAreaInsets();
 
   return (
-    <View style={[styles.cover, { minHeight: top + COVER_HEIGHT, paddingTop: top + SIZES.header }]}>
+    <View style={[styles.cover, { minHeight: top + COVER_HEIGHT, paddingTop: top }]}>
       <PlacePhoto place={place} sizeName="full" placeholder={null} style={StyleSheet.absoluteFill} />
       <Fade edge="top" height="40%" color="scrim" opacity={0.5} />
-      <Fade edge="bottom" height="75%" color="scrim" opacity={0.9} />
-      <Column gap="xs" hasGutter>
+      <LinearGradient {...TEXT_SCRIM_GRADIENT} style={styles.caption}>
         <Text
           role="heading"
-          variant="headingLarge"
+          variant={useIsNarrowScreen() ? 'heading' : 'headingLarge'}
           color="onMedia"
           numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
@@ -33,11 +33,17 @@ export function PlaceCover({ place }) {
         <Text variant="caption" color="onMedia" numberOfLines={1}>
           {formatShortAddress(place.address)}
         </Text>
-      </Column>
+      </LinearGradient>
     </View>
   );
 }
 
-const createStyles = ({ spacing }) => ({
-  cover: { justifyContent: 'flex-end', paddingBottom: spacing.lg, pointerEvents: 'none' },
+const createStyles = ({ colors, sizes, spacing }) => ({
+  caption: {
+    gap: spacing.xs,
+    paddingTop: sizes.header,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+  },
+  cover: { justifyContent: 'flex-end', backgroundColor: colors.scrim, pointerEvents: 'none' },
 });

@@ -1,20 +1,17 @@
-import { useWindowDimensions } from 'react-native';
 import { PresenceSummary } from './PresentCount.js';
 import { useActiveCheckIn } from '../../hooks/checkIns/useCheckIns.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
 import { Row } from '../ui/Stack.js';
 
-// Below this width, only two avatars fit beside the badge.
-const NARROW_WIDTH_POINTS = 360;
-
 /** Who is at `place`, beside the user's own check-in or the button that starts one. */
 export function PlaceStatusRow({ place, presenceQuery, onCheckIn }) {
   const styles = useStyles(createStyles);
   const activeCheckIn = useActiveCheckIn();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH_POINTS;
-  const visibleLabel = activeCheckIn?.virtual ? 'Here virtually' : 'Checked in';
+  const isNarrow = useIsNarrowScreen();
+  const visibleLabel = activeCheckIn?.virtual ? 'Virtual' : 'Checked in';
 
   return (
     <Row gap="md" justify="space-between" hasGutter style={styles.row}>

@@ -12,12 +12,7 @@ export function SearchHeader({ onSearch }) {
     <Row gap="sm" hasGutter paddingTop="xs">
       <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
       <Column isFlexible>
-        <SearchField
-          label={SEARCH_PROMPT}
-          placeholder="Place, address or city"
-          autoFocus
-          onSearch={onSearch}
-        />
+        <SearchField label={SEARCH_PROMPT} placeholder="Place or address" autoFocus onSearch={onSearch} />
       </Column>
     </Row>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { ClaimCodeButton } from './ClaimCodeButton.js';
 import { useUserId } from '../../hooks/auth/useSession.js';
 import { useActiveCheckIn } from '../../hooks/checkIns/useCheckIns.js';
 import { useTapChest } from '../../hooks/sweepstakes/useChests.js';
@@ -20,12 +21,7 @@ export function ChestFooter({ chest, hasWon }) {
   const closeSheet = () => setIsCheckingIn(false);
 
   if (hasWon) {
-    return (
-      <Button
-        label="Show my claim code"
-        onPress={() => navigation.popTo('Tabs', { screen: 'Wallet', params: { section: 'prizes' } })}
-      />
-    );
+    return <ClaimCodeButton />;
   }
   if (chest.phase !== 'open' || chest.hasEntered) {
     return <Button label="Back to the place" variant="outline" onPress={navigation.goBack} />;

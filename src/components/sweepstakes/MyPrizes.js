@@ -22,7 +22,7 @@ function PrizeRow({ kind, giveawayId, placeId, prize, sponsor, claimCode, wonAt,
   const instruction = placeId ? `Show it to ${sponsor}` : `Send it to ${legal.contactEmail}`;
 
   return (
-    <>
+    <Column paddingTop="sm">
       <ListRow
         leading={<IconDisc icon="gift-outline" tone={redeemedAt ? 'neutral' : 'accent'} />}
         title={prize}
@@ -36,7 +36,7 @@ function PrizeRow({ kind, giveawayId, placeId, prize, sponsor, claimCode, wonAt,
           <CodeCard label="Claim code" code={claimCode} caption={`${instruction}. It works once.`} />
         </Column>
       )}
-    </>
+    </Column>
   );
 }
 

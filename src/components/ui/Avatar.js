@@ -8,7 +8,7 @@ const INITIAL_VARIANTS = {
   avatar: 'title',
   avatarMedium: 'heading',
   avatarLarge: 'headingLarge',
-  avatarHuge: 'headingLarge',
+  avatarHuge: 'displayHeading',
 };
 
 /** The photo or initial of `user`, or an empty disc while that is undefined. `size` names a theme size. */

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Button } from './Button.js';
 import { Column } from './Stack.js';
 import { StatusIcon } from './StatusIcon.js';
@@ -19,12 +20,17 @@ export function EmptyView({ icon, tone, title, message, action, isCompact }) {
           {message}
         </Text>
       </Column>
-      {action && <Button isSmall={isCompact} {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button isSmall={isCompact} {...action} />
+        </View>
+      )}
     </Column>
   );
 }
 
-const createStyles = ({ spacing }) => ({
+const createStyles = ({ sizes, spacing }) => ({
+  action: { minWidth: sizes.buttonWidth },
   full: {
     flexGrow: 1,
     justifyContent: 'center',

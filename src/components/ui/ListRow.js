@@ -35,10 +35,11 @@ export function ListRow({
       {icon && <Icon name={icon} color={isDestructive ? 'dangerText' : 'textSecondary'} />}
       {leading}
       <Column gap="xxs" isFlexible>
-        <Row gap="sm">
+        <Row isWrapping={titleLineCount > 1} style={styles.titleLine}>
           <Text
             variant={isSentence ? 'body' : 'subtitle'}
             color={isDestructive ? 'dangerText' : 'textPrimary'}
+            align="left"
             numberOfLines={isSentence ? undefined : titleLineCount}
           >
             {title}
@@ -69,6 +70,7 @@ export function ListRow({
 
 const createStyles = ({ colors, sizes, spacing }) => ({
   row: { marginHorizontal: spacing.gutter },
+  titleLine: { columnGap: spacing.sm, rowGap: spacing.xxs },
   divided: { borderBottomWidth: sizes.hairline, borderColor: colors.divider },
   content: { flex: 1, minHeight: sizes.thumbnail, paddingVertical: spacing.md, justifyContent: 'center' },
 });

@@ -5,6 +5,7 @@ import { Heading } from './Heading.js';
 import { IconButton } from './IconButton.js';
 import { Column, Row } from './Stack.js';
 import { COMPACT_FONT_SCALE_LIMIT, Text } from './Text.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 
 /** The header of a pushed screen: back, or close if `isModal`; a centred title; and an `action` element. */
@@ -44,7 +45,11 @@ export function TabHeader({ text, accentWord, action }) {
 
   return (
     <Row gap="md" justify="space-between" hasGutter style={[styles.header, styles.tabHeader]}>
-      <Heading text={text} accentWord={accentWord} />
+      <Heading
+        text={text}
+        accentWord={accentWord}
+        variant={useIsNarrowScreen() ? 'heading' : 'headingLarge'}
+      />
       {action}
     </Row>
   );

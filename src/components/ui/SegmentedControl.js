@@ -5,14 +5,16 @@ import { Icon } from './Icon.js';
 import { Row } from './Stack.js';
 import { COMPACT_FONT_SCALE_LIMIT, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { DURATIONS_MS } from '../../theme/themes.js';
 
 const TIMING = { duration: DURATIONS_MS.short };
 
-/** `options` are `{ value, label, icon? }`. */
+/** `options` are `{ value, label, shortLabel?, icon? }`. A narrow screen shows `shortLabel` and no icon. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrowScreen();
   const [layoutsByValue, setLayoutsByValue] = useState({});
 
   function renderSegment(option) {
@@ -31,14 +33,14 @@ export function SegmentedControl({ label, options, value, onChange }) {
         style={styles.segment}
       >
         <Row gap="xs" justify="center">
-          {option.icon && <Icon name={option.icon} size="iconSmall" color={color} />}
+          {option.icon && !isNarrow && <Icon name={option.icon} size="iconSmall" color={color} />}
           <Text
             variant="captionStrong"
             color={color}
             numberOfLines={1}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           >
-            {option.label}
+            {(isNarrow && option.shortLabel) || option.label}
           </Text>
         </Row>
       </Touchable>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Column, Row } from './Stack.js';
 import { useStyles, useTheme } from '../../theme/ThemeProvider.js';
+import { POSTER_ASPECT_RATIO } from '../../theme/themes.js';
 
 /** A block that stands for content while it loads. By default it has the height of a line of text. */
 export function Skeleton({ width, height, radius = 'badge' }) {
@@ -43,7 +44,7 @@ export function ListSkeleton({ leadingSize = 'avatar', rowCount = 5 }) {
 }
 
 /** Stands for photo cards of `aspectRatio`, side by side. */
-export function CardSkeleton({ aspectRatio, columnCount = 1 }) {
+export function CardSkeleton({ aspectRatio = POSTER_ASPECT_RATIO, columnCount = 1 }) {
   const styles = useStyles(createStyles);
 
   return (

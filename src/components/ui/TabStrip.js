@@ -1,15 +1,27 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Fade } from './Fade.js';
 import { COMPACT_FONT_SCALE_LIMIT, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
+import { SPACING } from '../../theme/themes.js';
 
-/** A scrollable row of underlined `tabs`, each `{ value, label }`. */
+/** A scrollable row of underlined `tabs`, each `{ value, label }`. It keeps the selected one centred. */
 export function TabStrip({ tabs, value, onChange }) {
   const styles = useStyles(createStyles);
+  const { width } = useWindowDimensions();
+  const scrollViewRef = useRef(null);
+  const [centersByValue, setCentersByValue] = useState({});
+  const selectedCenter = centersByValue[value] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedCenter - width / 2) });
+  }, [selectedCenter, width]);
 
   return (
     <View style={styles.strip}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
@@ -22,6 +34,9 @@ export function TabStrip({ tabs, value, onChange }) {
               key={tab.value}
               role="tab"
               aria-selected={isSelected}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setCentersByValue((centers) => ({ ...centers, [tab.value]: layout.x + layout.width / 2 }))
+              }
               onPress={() => onChange(tab.value)}
             >
               <Text
@@ -36,6 +51,8 @@ export function TabStrip({ tabs, value, onChange }) {
           );
         })}
       </ScrollView>
+      <Fade edge="left" width={SPACING.gutter} />
+      <Fade edge="right" width={SPACING.gutter} />
     </View>
   );
 }
@@ -46,7 +63,7 @@ const createStyles = ({ colors, sizes, spacing }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.background,
   },
-  content: { gap: spacing.gutter, paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
   underline: {
     position: 'absolute',
     left: 0,

@@ -7,6 +7,7 @@ import {
   watchBooking,
   watchCalendarBookings,
   watchCustomerBookings,
+  watchProviderRequests,
 } from '../../services/bookings.service.js';
 import { useWalletStore } from '../../store/walletStore.js';
 import { useUserId } from '../auth/useSession.js';
@@ -35,6 +36,11 @@ export function useBookingRequests(calendarId) {
     calendarId,
     statuses: ['requested'],
   });
+}
+
+/** The requests that wait on any of the user's calendars. */
+export function useProviderRequests(options) {
+  return useLiveList('providerRequests', watchProviderRequests, { userId: useUserId() }, options);
 }
 
 export function useDayBookings(calendarId, date) {

@@ -21,8 +21,9 @@ export function usePlaceDisplays(placeId) {
   return useLiveQuery('placeDisplays', watchPlaceDisplays, { placeId });
 }
 
-export function useLastOnlineTime(displayId) {
-  return useLiveQuery('heartbeat', watchHeartbeat, { displayId }).data?.lastOnlineAt;
+/** Returns `{ lastOnlineAt }`, null if the display has never reported, or undefined while it loads. */
+export function useLastHeartbeat(displayId) {
+  return useLiveQuery('heartbeat', watchHeartbeat, { displayId }).data;
 }
 
 export function usePairDisplay() {

@@ -1,4 +1,5 @@
 import { applyForRoleSchema } from '@rambla/domain';
+import { FormIntro } from '../../components/ui/FormIntro.js';
 import { FormLayout } from '../../components/ui/FormLayout.js';
 import { TextField } from '../../components/ui/TextField.js';
 import { useApplyForRole } from '../../hooks/account/useApplications.js';
@@ -23,12 +24,16 @@ export function ApplyScreen({ route }) {
 
   return (
     <FormLayout title={title} form={form} mutation={applyForRole} submitLabel="Send application">
+      <FormIntro
+        icon="briefcase-outline"
+        text="An admin reads each application. You get a notification with the answer."
+      />
       <TextField
         control={form.control}
         name="message"
         label="About you"
         placeholder={placeholder}
-        hint="Only Rambla’s admins read this."
+        hint="Other members never see this."
         multiline
         autoFocus
       />

@@ -66,6 +66,7 @@ export function DeleteAccountScreen({ navigation }) {
         sections={[{ title: 'Settle these first', items: blockersQuery.data, renderItem: renderBlocker }]}
         ListHeaderComponent={<DeletionSummary />}
         skeleton={<ListSkeleton rowCount={1} />}
+        isCompact
       />
       <ScreenFooter>
         {blockerCount > 0 && (

@@ -13,10 +13,14 @@ import { Column, Row } from '../../components/ui/Stack.js';
 import { Text } from '../../components/ui/Text.js';
 import { useOwnProfile } from '../../hooks/auth/useSession.js';
 import { useCheckInHistory } from '../../hooks/checkIns/useCheckIns.js';
+import { useFindPlaceAction } from '../../hooks/places/useFindPlaceAction.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { formatInterests } from '../../utils/formatText.js';
 
 export function ProfileScreen({ navigation }) {
   const profile = useOwnProfile();
+  const findPlaceAction = useFindPlaceAction();
+  const isNarrow = useIsNarrowScreen();
   const historyQuery = useCheckInHistory();
   const settingsButton = (
     <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
@@ -29,13 +33,14 @@ export function ProfileScreen({ navigation }) {
     >
       <QueryList
         query={historyQuery}
+        isCompact
         ListHeaderComponent={
           <>
             <Column gap="gutter" hasGutter paddingTop="sm">
               <Row gap="lg">
                 <Avatar user={profile} size="avatarLarge" />
                 <Column gap="xs" isFlexible>
-                  <Text variant="heading">{profile.displayName}</Text>
+                  <Text variant={isNarrow ? 'title' : 'heading'}>{profile.displayName}</Text>
                   <Text color="textSecondary">
                     {formatInterests(profile.interests) || 'No interests chosen yet'}
                   </Text>
@@ -56,10 +61,10 @@ export function ProfileScreen({ navigation }) {
         skeleton={<ListSkeleton leadingSize="thumbnail" rowCount={3} />}
         empty={
           <EmptyView
-            icon="location-outline"
             title="No check-ins yet"
             message="Check in anywhere in the world and it shows up here."
-            action={{ label: 'Open the map', onPress: () => navigation.navigate('Map') }}
+            action={findPlaceAction}
+            isCompact
           />
         }
         renderItem={({ item: checkIn }) => <CheckInRow checkIn={checkIn} />}

@@ -6,15 +6,17 @@ import { TabHeader } from '../../components/ui/ScreenHeader.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { SegmentedControl } from '../../components/ui/SegmentedControl.js';
 import { Column } from '../../components/ui/Stack.js';
+import { useFindPlaceAction } from '../../hooks/places/useFindPlaceAction.js';
 
 const SECTIONS = [
-  { value: 'tickets', label: 'My tickets', Content: MyTickets },
+  { value: 'tickets', label: 'My tickets', shortLabel: 'Tickets', Content: MyTickets },
   { value: 'orders', label: 'Orders', Content: BuyerOrders },
-  { value: 'bookings', label: 'My bookings', Content: MyBookings },
+  { value: 'bookings', label: 'My bookings', shortLabel: 'Bookings', Content: MyBookings },
   { value: 'prizes', label: 'Prizes', Content: MyPrizes },
 ];
 
 export function WalletScreen({ navigation, route }) {
+  const findPlaceAction = useFindPlaceAction();
   const section = SECTIONS.find(({ value }) => value === route.params?.section) ?? SECTIONS[0];
 
   return (
@@ -27,7 +29,7 @@ export function WalletScreen({ navigation, route }) {
           onChange={(value) => navigation.setParams({ section: value })}
         />
       </Column>
-      <section.Content emptyAction={{ label: 'Find a place', onPress: () => navigation.navigate('Map') }} />
+      <section.Content emptyAction={findPlaceAction} />
     </ScreenLayout>
   );
 }

@@ -24,7 +24,7 @@ export function SignInScreen({ navigation }) {
   return (
     <ScrollContent>
       <SignInArtwork />
-      <Column gap="lg" hasGutter>
+      <Column gap="lg" paddingTop="lg" hasGutter>
         <Logo />
         <Column gap="gutter">
           <Heading text={'Meet the people\nof every place.'} accentWord="place" />

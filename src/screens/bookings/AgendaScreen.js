@@ -1,9 +1,8 @@
 import { formatLocalDate, getLocalDate, listOpenHours, MINUTE_MS } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { UserRow } from '../../components/account/UserRow.js';
+import { AgendaEntry } from '../../components/bookings/AgendaEntry.js';
 import { BlockControls } from '../../components/bookings/BlockControls.js';
-import { RequestAnswerButtons } from '../../components/bookings/RequestAnswerButtons.js';
 import { WeekStrip } from '../../components/bookings/WeekStrip.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { QueryScreen } from '../../components/ui/QueryScreen.js';
@@ -13,7 +12,6 @@ import { ListSkeleton } from '../../components/ui/Skeleton.js';
 import { useBookingRequests, useDayBookings } from '../../hooks/bookings/useBookings.js';
 import { useCalendar } from '../../hooks/bookings/useCalendars.js';
 import { useNow } from '../../hooks/useNow.js';
-import { describeBookingTime } from '../../utils/describeBooking.js';
 import { formatCount } from '../../utils/formatText.js';
 
 export function AgendaScreen({ route }) {
@@ -36,19 +34,7 @@ function AgendaPage({ calendar }) {
   const isOpen = (localDate) =>
     !blockedDates.includes(localDate) && (kind === 'daily' || listOpenHours(calendar, localDate).length > 0);
 
-  const renderBooking = (booking) => (
-    <>
-      <UserRow
-        userId={booking.customerId}
-        caption={describeBookingTime(booking)}
-        hasDivider={booking.status !== 'requested'}
-        onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
-      />
-      {booking.status === 'requested' && (
-        <RequestAnswerButtons key={booking.id} bookingId={booking.id} hasGutter />
-      )}
-    </>
-  );
+  const renderBooking = (booking) => <AgendaEntry booking={booking} />;
   const sections = [
     {
       title: 'Requests',

@@ -9,6 +9,7 @@ import { CalendarThumbnail } from '../../components/bookings/CalendarRow.js';
 import { RequestAnswerButtons } from '../../components/bookings/RequestAnswerButtons.js';
 import { ContactRow } from '../../components/chat/ContactRow.js';
 import { Button } from '../../components/ui/Button.js';
+import { Caption } from '../../components/ui/Caption.js';
 import { Card } from '../../components/ui/Card.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { QueryView } from '../../components/ui/QueryView.js';
@@ -34,6 +35,11 @@ const CANCEL_QUESTION = {
   cancelLabel: 'Keep booking',
 };
 
+const CUSTOMER_NOTES = {
+  requested: 'The provider has 24 hours to answer. Your time is held until then.',
+  declined: 'The request was not accepted. You can choose another time.',
+};
+
 function getPaymentLabel({ mode, status }) {
   if (mode === 'request') {
     return 'Price, paid in person';
@@ -51,8 +57,17 @@ export function BookingScreen({ navigation, route }) {
     return (
       <ScrollContent
         footer={
-          ACTIVE_BOOKING_STATUSES.includes(booking.status) && (
+          ACTIVE_BOOKING_STATUSES.includes(booking.status) ? (
             <BookingFooter booking={booking} isProvider={isProvider} />
+          ) : (
+            !isProvider &&
+            booking.status !== 'pending_payment' && (
+              <Button
+                label="Book again"
+                variant="outline"
+                onPress={() => navigation.replace('Book', { calendarId: booking.calendarId })}
+              />
+            )
           )
         }
       >
@@ -63,6 +78,7 @@ export function BookingScreen({ navigation, route }) {
               {title}
             </Text>
             <Text color="textSecondary">{describeBookingTime(booking)}</Text>
+            {!isProvider && <Caption content={CUSTOMER_NOTES[booking.status]} />}
           </Column>
           <Card>
             <SummaryRow label="From" value={formatPlaceTime(start, timeZone, DATE_TIME_FORMAT)} />
@@ -90,7 +106,11 @@ export function BookingScreen({ navigation, route }) {
 
   return (
     <ScreenLayout title="Booking">
-      <QueryView query={bookingQuery} skeleton={<CardSkeleton aspectRatio={2} />}>
+      <QueryView
+        query={bookingQuery}
+        skeleton={<CardSkeleton aspectRatio={2} />}
+        forbiddenMessage="This booking is not yours, or its payment was declined."
+      >
         {renderBooking}
       </QueryView>
     </ScreenLayout>

@@ -7,8 +7,10 @@ import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { ListSkeleton } from '../../components/ui/Skeleton.js';
 import { useBookingRequests } from '../../hooks/bookings/useBookings.js';
 import { useOwnCalendars } from '../../hooks/bookings/useCalendars.js';
+import { useFindPlaceAction } from '../../hooks/places/useFindPlaceAction.js';
 
 export function OwnCalendarsScreen() {
+  const findPlaceAction = useFindPlaceAction();
   const calendarsQuery = useOwnCalendars();
 
   return (
@@ -21,6 +23,7 @@ export function OwnCalendarsScreen() {
             icon="calendar-outline"
             title="No calendars"
             message="Create one in a place’s Calendars tab."
+            action={findPlaceAction}
           />
         }
         renderItem={({ item: calendar }) => <OwnCalendarRow calendar={calendar} />}

@@ -1,6 +1,6 @@
 import { ChatPage } from '../../components/chat/ChatPage.js';
+import { MessagesSkeleton } from '../../components/chat/MessagesSkeleton.js';
 import { QueryScreen } from '../../components/ui/QueryScreen.js';
-import { ListSkeleton } from '../../components/ui/Skeleton.js';
 import { useConversation } from '../../hooks/chat/useConversations.js';
 import { useMessages } from '../../hooks/chat/useMessages.js';
 
@@ -13,7 +13,7 @@ export function ChatScreen({ route }) {
   return (
     <QueryScreen
       query={conversationQuery}
-      skeleton={<ListSkeleton />}
+      skeleton={<MessagesSkeleton />}
       forbiddenMessage="Only members can read this chat."
     >
       {(conversation) => (

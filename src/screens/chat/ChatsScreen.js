@@ -9,9 +9,11 @@ import { TabHeader } from '../../components/ui/ScreenHeader.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { useChatRequests, useConversations } from '../../hooks/chat/useConversations.js';
 import { useUnreadNotificationCount } from '../../hooks/notifications/useNotifications.js';
+import { useFindPlaceAction } from '../../hooks/places/useFindPlaceAction.js';
 import { formatCount } from '../../utils/formatText.js';
 
 export function ChatsScreen({ navigation }) {
+  const findPlaceAction = useFindPlaceAction();
   const conversationsQuery = useConversations();
   const requestCount = useChatRequests().data?.length ?? 0;
   const notificationCount = useUnreadNotificationCount();
@@ -49,7 +51,7 @@ export function ChatsScreen({ navigation }) {
             icon="chatbubbles-outline"
             title="No chats yet"
             message="Check in, then join a group or message someone in People."
-            action={{ label: 'Find a place', onPress: () => navigation.navigate('Map') }}
+            action={findPlaceAction}
           />
         }
       />

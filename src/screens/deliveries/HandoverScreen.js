@@ -1,7 +1,7 @@
 import { completeDeliverySchema, HANDOVER_CODE_LENGTH } from '@rambla/domain';
 import { CodeField } from '../../components/ui/CodeField.js';
+import { FormIntro } from '../../components/ui/FormIntro.js';
 import { FormLayout } from '../../components/ui/FormLayout.js';
-import { Text } from '../../components/ui/Text.js';
 import { useCompleteDelivery } from '../../hooks/deliveries/useDeliveries.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
@@ -11,9 +11,10 @@ export function HandoverScreen({ route }) {
 
   return (
     <FormLayout title="Hand over" form={form} mutation={completeDelivery} submitLabel="Confirm delivery">
-      <Text color="textSecondary">
-        Give the buyer their order, and ask for the {HANDOVER_CODE_LENGTH}-digit code in their app.
-      </Text>
+      <FormIntro
+        icon="bicycle-outline"
+        text={`Give the buyer their order, and ask for the ${HANDOVER_CODE_LENGTH}-digit code in their app.`}
+      />
       <CodeField
         control={form.control}
         name="handoverCode"

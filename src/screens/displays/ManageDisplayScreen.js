@@ -38,7 +38,7 @@ export function ManageDisplayScreen({ navigation, route }) {
 
   const renderAd = (ad) => (
     <ListRow
-      leading={<Thumbnail photoUrl={ad.imageUrl} />}
+      leading={<Thumbnail photoUrl={ad.imageUrl} isPoster />}
       title={ad.caption || 'Without a caption'}
       caption={formatPlacePeriod(ad.startsAt, ad.endsAt, display.timeZone)}
       actions={

@@ -7,6 +7,7 @@ import { EventRow } from '../../components/events/EventPoster.js';
 import { EventQueryScreen } from '../../components/events/EventQueryScreen.js';
 import { Button } from '../../components/ui/Button.js';
 import { FigureCard } from '../../components/ui/FigureCard.js';
+import { IconText } from '../../components/ui/IconText.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { ScrollContent } from '../../components/ui/ScrollContent.js';
@@ -59,7 +60,7 @@ function ManageEventPage({ event }) {
       <ScrollContent footer={!isCancelled && footer}>
         <EventRow
           event={event}
-          trailing={<EventStatusBadge event={event} />}
+          badge={<EventStatusBadge event={event} />}
           hasDivider={false}
           onPress={() => navigation.navigate('Event', { eventId }, { pop: true })}
         />
@@ -72,7 +73,11 @@ function ManageEventPage({ event }) {
               <SummaryRow key={type.id} label={type.name} value={`${type.sold} of ${type.quantity} sold`} />
             ))}
           </FigureCard>
-          <AdmissionsCard admissions={admissions} />
+          {published ? (
+            <AdmissionsCard admissions={admissions} />
+          ) : (
+            <IconText icon="eye-off-outline" text="Only you can see this event until you publish it." />
+          )}
         </Column>
         <ListRow
           icon="people-outline"

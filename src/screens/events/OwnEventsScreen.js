@@ -6,9 +6,11 @@ import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { ListSkeleton } from '../../components/ui/Skeleton.js';
 import { useUserId } from '../../hooks/auth/useSession.js';
 import { useOwnEvents } from '../../hooks/events/useEvents.js';
+import { useFindPlaceAction } from '../../hooks/places/useFindPlaceAction.js';
 
 export function OwnEventsScreen({ navigation }) {
   const userId = useUserId();
+  const findPlaceAction = useFindPlaceAction();
   const eventsQuery = useOwnEvents();
   const openEvent = ({ id, organiserId }) =>
     navigation.navigate(organiserId === userId ? 'ManageEvent' : 'Door', { eventId: id });
@@ -23,12 +25,13 @@ export function OwnEventsScreen({ navigation }) {
             icon="ticket-outline"
             title="No events"
             message="Organise one in a place’s Events tab."
+            action={findPlaceAction}
           />
         }
         renderItem={({ item: event }) => (
           <EventRow
             event={event}
-            trailing={<EventStatusBadge event={event} />}
+            badge={<EventStatusBadge event={event} />}
             onPress={() => openEvent(event)}
           />
         )}

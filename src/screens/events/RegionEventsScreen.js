@@ -1,5 +1,4 @@
 import { EventList } from '../../components/events/EventList.js';
-import { POSTER_ASPECT_RATIO } from '../../components/events/EventPoster.js';
 import { QueryView } from '../../components/ui/QueryView.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { CardSkeleton } from '../../components/ui/Skeleton.js';
@@ -11,7 +10,7 @@ export function RegionEventsScreen({ route }) {
 
   return (
     <ScreenLayout title="Events" subtitle="In the region on the map">
-      <QueryView query={locationQuery} skeleton={<CardSkeleton aspectRatio={POSTER_ASPECT_RATIO} />}>
+      <QueryView query={locationQuery} skeleton={<CardSkeleton />}>
         {({ regionKey }) => (
           <EventList
             scopeField="regionKey"

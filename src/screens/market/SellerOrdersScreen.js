@@ -37,6 +37,7 @@ export function SellerOrdersScreen() {
       </Column>
       <OrderList
         query={ordersQuery}
+        ListHeaderComponent={<Column paddingTop="sm" />}
         empty={
           <EmptyView icon="receipt-outline" title="No orders here" message={EMPTY_MESSAGES[queueName]} />
         }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { CardStack } from '../../components/matching/CardStack.js';
 import { MatchSheet } from '../../components/matching/MatchSheet.js';
@@ -8,6 +7,7 @@ import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { Skeleton, SkeletonGroup } from '../../components/ui/Skeleton.js';
 import { useGameCards } from '../../hooks/matching/useGameCards.js';
 import { useGameSwitch } from '../../hooks/matching/useGameSwitch.js';
+import { useFindPlaceAction } from '../../hooks/places/useFindPlaceAction.js';
 import { playSuccessHaptic } from '../../utils/haptics.js';
 
 export function GameScreen() {
@@ -50,7 +50,7 @@ function GameContent() {
 }
 
 function ActiveGame() {
-  const navigation = useNavigation();
+  const findPlaceAction = useFindPlaceAction();
   const [match, setMatch] = useState(null);
   const cardsQuery = useGameCards((newMatch) => {
     playSuccessHaptic();
@@ -59,13 +59,12 @@ function ActiveGame() {
 
   function renderCards({ regionName, cards }) {
     if (!regionName) {
-      const action = { label: 'Open the map', onPress: () => navigation.popTo('Tabs', { screen: 'Map' }) };
       return (
         <EmptyView
           icon="location-outline"
           title="Check in first"
           message="The game shows the people in the region of your last visible check-in."
-          action={action}
+          action={findPlaceAction}
         />
       );
     }

@@ -1,10 +1,9 @@
 import { REPORT_COUNT_TO_HIDE_POST } from '@rambla/domain';
+import { UserCardSkeleton } from '../../components/account/UserCard.js';
 import { ReviewCard } from '../../components/moderation/ReviewCard.js';
-import { Button } from '../../components/ui/Button.js';
 import { EmptyView } from '../../components/ui/EmptyView.js';
 import { QueryList } from '../../components/ui/QueryList.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
-import { ListSkeleton } from '../../components/ui/Skeleton.js';
 import { usePostsToReview, useReviewPost } from '../../hooks/moderation/useReports.js';
 
 const REMOVE_QUESTION = {
@@ -16,13 +15,12 @@ const REMOVE_QUESTION = {
 export function PostReviewScreen({ route }) {
   const postsQuery = usePostsToReview(route.params.placeId);
   const { mutate, confirmAndMutate, isPending } = useReviewPost();
-  const buttonProps = { isSmall: true, isFlexible: true, needsConnection: true, isDisabled: isPending };
 
   return (
     <ScreenLayout title="Hidden posts">
       <QueryList
         query={postsQuery}
-        skeleton={<ListSkeleton rowCount={2} />}
+        skeleton={<UserCardSkeleton />}
         empty={
           <EmptyView
             icon="shield-checkmark-outline"
@@ -32,20 +30,17 @@ export function PostReviewScreen({ route }) {
           />
         }
         renderItem={({ item: post }) => (
-          <ReviewCard content={post} caption={`Hidden after ${REPORT_COUNT_TO_HIDE_POST} reports`}>
-            <Button
-              {...buttonProps}
-              label="Restore"
-              variant="outline"
-              onPress={() => mutate({ postId: post.id, decision: 'dismiss' })}
-            />
-            <Button
-              {...buttonProps}
-              label="Remove"
-              variant="danger"
-              onPress={() => confirmAndMutate(REMOVE_QUESTION, { postId: post.id, decision: 'remove' })}
-            />
-          </ReviewCard>
+          <ReviewCard
+            content={post}
+            caption={`Hidden after ${REPORT_COUNT_TO_HIDE_POST} reports`}
+            isDisabled={isPending}
+            decline={{ label: 'Restore', onPress: () => mutate({ postId: post.id, decision: 'dismiss' }) }}
+            accept={{
+              label: 'Remove',
+              variant: 'danger',
+              onPress: () => confirmAndMutate(REMOVE_QUESTION, { postId: post.id, decision: 'remove' }),
+            }}
+          />
         )}
       />
     </ScreenLayout>

@@ -1,11 +1,10 @@
 import { REPORT_REASON_LABELS } from '@rambla/domain';
+import { UserCardSkeleton } from '../../components/account/UserCard.js';
 import { ReviewCard } from '../../components/moderation/ReviewCard.js';
 import { Badge } from '../../components/ui/Badge.js';
-import { Button } from '../../components/ui/Button.js';
 import { EmptyView } from '../../components/ui/EmptyView.js';
 import { QueryList } from '../../components/ui/QueryList.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
-import { ListSkeleton } from '../../components/ui/Skeleton.js';
 import { useOpenReports, useResolveReport } from '../../hooks/moderation/useReports.js';
 import { showMenu } from '../../store/overlayStore.js';
 import { formatCount, joinDetails } from '../../utils/formatText.js';
@@ -13,7 +12,6 @@ import { formatCount, joinDetails } from '../../utils/formatText.js';
 export function ReportsScreen() {
   const reportsQuery = useOpenReports();
   const { mutate, isPending } = useResolveReport();
-  const buttonProps = { isSmall: true, isFlexible: true, needsConnection: true, isDisabled: isPending };
 
   function showSanctions({ id: reportId, targetType }) {
     const hasContent = targetType !== 'user';
@@ -44,7 +42,7 @@ export function ReportsScreen() {
     <ScreenLayout title="Reports">
       <QueryList
         query={reportsQuery}
-        skeleton={<ListSkeleton rowCount={2} />}
+        skeleton={<UserCardSkeleton />}
         empty={
           <EmptyView
             icon="shield-checkmark-outline"
@@ -56,25 +54,19 @@ export function ReportsScreen() {
         renderItem={({ item: report }) => (
           <ReviewCard
             content={report}
-            caption={joinDetails(
-              formatCount(report.openCount, 'report'),
-              ...report.reasons.map((reason) => REPORT_REASON_LABELS[reason]),
-            )}
+            caption={formatCount(report.openCount, 'report')}
             badge={<Badge label={report.targetType} />}
-          >
-            <Button
-              {...buttonProps}
-              label="No violation"
-              variant="outline"
-              onPress={() => mutate({ reportId: report.id, decision: 'dismiss' })}
-            />
-            <Button
-              {...buttonProps}
-              label="Take action"
-              variant="danger"
-              onPress={() => showSanctions(report)}
-            />
-          </ReviewCard>
+            detail={{
+              icon: 'flag-outline',
+              text: joinDetails(...report.reasons.map((reason) => REPORT_REASON_LABELS[reason])),
+            }}
+            isDisabled={isPending}
+            decline={{
+              label: 'Leave it',
+              onPress: () => mutate({ reportId: report.id, decision: 'dismiss' }),
+            }}
+            accept={{ label: 'Take action', variant: 'danger', onPress: () => showSanctions(report) }}
+          />
         )}
       />
     </ScreenLayout>

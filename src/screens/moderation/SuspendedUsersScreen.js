@@ -28,7 +28,7 @@ export function SuspendedUsersScreen() {
   );
 
   return (
-    <ScreenLayout title="Suspended accounts">
+    <ScreenLayout title="Suspended">
       <QueryList
         query={usersQuery}
         skeleton={<ListSkeleton rowCount={2} />}

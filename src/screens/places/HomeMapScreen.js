@@ -6,7 +6,7 @@ import { HomeHeader } from '../../components/places/HomeHeader.js';
 import { HomeMap } from '../../components/places/HomeMap.js';
 import { LocationNotice } from '../../components/places/LocationNotice.js';
 import { PlacePickerSheet } from '../../components/places/PlacePickerSheet.js';
-import { MapFooter } from '../../components/places/ThemedMap.js';
+import { MapAttribution, MapFooter } from '../../components/places/ThemedMap.js';
 import { Fade } from '../../components/ui/Fade.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { Column } from '../../components/ui/Stack.js';
@@ -19,6 +19,7 @@ import {
   selectCheckInPlace,
   useHomeMapStore,
 } from '../../store/homeMapStore.js';
+import { SPACING } from '../../theme/themes.js';
 import { createCameraAt } from '../../utils/mapCamera.js';
 
 export function HomeMapScreen({ navigation }) {
@@ -52,6 +53,7 @@ export function HomeMapScreen({ navigation }) {
         onPress={pickPoint}
       />
       <Fade edge="top" height={top * 2} opacity={0.9} />
+      {pickedPoint && <MapAttribution style={{ marginTop: top, marginHorizontal: SPACING.gutter }} />}
       {!pickedPoint && (
         <>
           <HomeHeader camera={visibleCamera} />

@@ -10,6 +10,7 @@ import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { ListSkeleton } from '../../components/ui/Skeleton.js';
 import { useSearch } from '../../hooks/places/useSearch.js';
 import { pickPoint } from '../../store/homeMapStore.js';
+import { SPACING } from '../../theme/themes.js';
 import { formatDistance, formatShortAddress, splitAddress } from '../../utils/formatText.js';
 
 export function SearchScreen({ navigation, route }) {
@@ -60,6 +61,7 @@ export function SearchScreen({ navigation, route }) {
             renderItem: renderLocation,
           },
         ]}
+        contentContainerStyle={{ paddingTop: SPACING.xs }}
         keyboardDismissMode="on-drag"
         skeleton={<ListSkeleton />}
         empty={<EmptyView icon="search-outline" {...describeEmptySearch(text.trim(), isStored)} />}

@@ -16,12 +16,13 @@ import { useUserId } from '../../hooks/auth/useSession.js';
 import { useDeleteChest, useTapCount } from '../../hooks/sweepstakes/useChests.js';
 import { useGiveaway, useHasWon } from '../../hooks/sweepstakes/useGiveaways.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatCount } from '../../utils/formatText.js';
 import { formatCountdown } from '../../utils/formatTime.js';
 import { playSuccessHaptic } from '../../utils/haptics.js';
 
-const ARTWORK_SIZE = 300;
+const ARTWORK_SIZES = { regular: 300, narrow: 190 };
 
 function describeChest({ phase, hasEntered, hasWinner, winner }, hasWon) {
   if (hasWon) {
@@ -53,7 +54,14 @@ export function ChestScreen({ route }) {
   return (
     <ScreenLayout title="Treasure chest" isModal glowTone="accent">
       <QueryView
-        missing={<EmptyView icon="key-outline" tone="neutral" title="This chest was withdrawn" />}
+        missing={
+          <EmptyView
+            icon="key-outline"
+            tone="neutral"
+            title="Chest withdrawn"
+            message="The place took it down before anyone tapped."
+          />
+        }
         query={chestQuery}
         skeleton={<CardSkeleton aspectRatio={1} />}
       >
@@ -66,6 +74,7 @@ export function ChestScreen({ route }) {
 function ChestContent({ storedChest }) {
   const now = useNow(SECOND_MS);
   const chest = { ...storedChest, phase: getChestPhase(storedChest, now) };
+  const artworkSize = useIsNarrowScreen() ? ARTWORK_SIZES.narrow : ARTWORK_SIZES.regular;
   const tapCount = useTapCount(chest);
   const hasWon = useHasWon(chest.id);
   const deleteChest = useDeleteChest();
@@ -90,8 +99,8 @@ function ChestContent({ storedChest }) {
   return (
     <ScrollContent footer={footer}>
       <Column gap="sm" align="center" hasGutter>
-        <Sunburst size={ARTWORK_SIZE}>
-          <ChestImage size={ARTWORK_SIZE * 0.65} isOpen={hasWon} />
+        <Sunburst size={artworkSize}>
+          <ChestImage size={artworkSize * 0.65} isOpen={hasWon} />
         </Sunburst>
         <Text variant="label" color="warningText" align="center">
           {status} · {chest.sponsor}

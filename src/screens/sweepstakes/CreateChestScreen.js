@@ -2,6 +2,7 @@ import { createChestSchema } from '@rambla/domain';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { DateTimeField } from '../../components/ui/DateTimeFields.js';
+import { FormIntro } from '../../components/ui/FormIntro.js';
 import { FormLayout } from '../../components/ui/FormLayout.js';
 import { NumberField } from '../../components/ui/NumberField.js';
 import { Column } from '../../components/ui/Stack.js';
@@ -36,6 +37,10 @@ export function CreateChestScreen({ route }) {
       mutation={createChest}
       submitLabel={isScheduled ? 'Schedule chest' : 'Open it now'}
     >
+      <FormIntro
+        icon="key-outline"
+        text="Guests tap the chest on their phone while it is open. Your display shows the winner."
+      />
       <TextField
         control={control}
         name="prize"

@@ -1,6 +1,7 @@
-import { redeemPrizeSchema } from '@rambla/domain';
+import { CLAIM_CODE_LENGTH, redeemPrizeSchema } from '@rambla/domain';
 import { EmptyView } from '../../components/ui/EmptyView.js';
 import { Form } from '../../components/ui/Form.js';
+import { FormIntro } from '../../components/ui/FormIntro.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { TextField } from '../../components/ui/TextField.js';
 import { useRedeemPrize } from '../../hooks/sweepstakes/useGiveaways.js';
@@ -22,11 +23,12 @@ export function RedeemPrizeScreen({ navigation, route }) {
         />
       ) : (
         <Form form={form} mutation={redeemPrize} submitLabel="Redeem">
+          <FormIntro icon="gift-outline" text="Ask the winner for the code in their Wallet. It works once." />
           <TextField
             control={form.control}
             name="claimCode"
             label="Claim code"
-            hint="The winner has it in their Wallet."
+            placeholder={`${CLAIM_CODE_LENGTH} letters and digits`}
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}

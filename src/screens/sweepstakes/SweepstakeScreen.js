@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@rambla/domain';
 import { useNavigation } from '@react-navigation/native';
+import { ClaimCodeButton } from '../../components/sweepstakes/ClaimCodeButton.js';
 import { SweepstakeBadge } from '../../components/sweepstakes/SweepstakeRow.js';
 import { SweepstakeStatus } from '../../components/sweepstakes/SweepstakeStatus.js';
 import { WithdrawButton } from '../../components/sweepstakes/WithdrawButton.js';
@@ -24,8 +25,6 @@ import {
 import { useNow } from '../../hooks/useNow.js';
 import { DATE_TIME_FORMAT, formatPlaceTime, getDeviceTimeZone } from '../../utils/formatTime.js';
 
-const PHOTO_ASPECT_RATIO = 16 / 9;
-
 export function SweepstakeScreen({ route }) {
   const { sweepstakeId } = route.params;
   const sweepstakeQuery = useGiveaway('sweepstakes', sweepstakeId);
@@ -41,6 +40,7 @@ export function SweepstakeScreen({ route }) {
       <>
         <FooterNote text="Entry is free. Apple and Google are not involved in this sweepstake." />
         {now < sweepstake.entryDeadline && <EntryButton sweepstake={sweepstake} entryCount={entryCount} />}
+        {sweepstake.winnerId === userId && <ClaimCodeButton />}
         {sweepstake.creatorId === userId && sweepstake.status !== 'drawn' && entryCount === 0 && (
           <WithdrawButton mutation={deleteSweepstake} input={{ sweepstakeId }} />
         )}
@@ -49,12 +49,7 @@ export function SweepstakeScreen({ route }) {
     return (
       <ScrollContent footer={footer}>
         <Column gap="lg" hasGutter>
-          <PhotoCard
-            photoUrl={sweepstake.photoUrl}
-            recordId={sweepstakeId}
-            icon="gift-outline"
-            aspectRatio={PHOTO_ASPECT_RATIO}
-          />
+          <PhotoCard photoUrl={sweepstake.photoUrl} recordId={sweepstakeId} icon="gift-outline" />
           <Column gap="sm">
             <Row gap="md" justify="space-between">
               <Text variant="label" color="textTertiary">
@@ -79,9 +74,16 @@ export function SweepstakeScreen({ route }) {
   return (
     <ScreenLayout title="Sweepstake">
       <QueryView
-        missing={<EmptyView icon="gift-outline" tone="neutral" title="This sweepstake was withdrawn" />}
+        missing={
+          <EmptyView
+            icon="gift-outline"
+            tone="neutral"
+            title="Sweepstake withdrawn"
+            message="Its organiser took it down before anyone entered."
+          />
+        }
         query={sweepstakeQuery}
-        skeleton={<CardSkeleton aspectRatio={PHOTO_ASPECT_RATIO} />}
+        skeleton={<CardSkeleton />}
       >
         {renderSweepstake}
       </QueryView>

@@ -2,7 +2,7 @@ import { GLOBAL_REGION_KEY } from '@rambla/domain';
 import { SweepstakeList } from '../../components/sweepstakes/SweepstakeList.js';
 import { QueryView } from '../../components/ui/QueryView.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
-import { ListSkeleton } from '../../components/ui/Skeleton.js';
+import { CardSkeleton } from '../../components/ui/Skeleton.js';
 import { useReverseGeocode } from '../../hooks/places/useGeo.js';
 
 /** The sweepstakes of the place `placeId`, or the global ones and those in the region of `point`. */
@@ -12,7 +12,7 @@ export function SweepstakesScreen({ route }) {
   return (
     <ScreenLayout title="Sweepstakes">
       {placeId ? (
-        <SweepstakeList scopeField="placeId" scopeValues={[placeId]} />
+        <SweepstakeList scopeField="placeId" scopeValues={[placeId]} hasPosters />
       ) : (
         <RegionSweepstakes point={point} />
       )}
@@ -22,9 +22,9 @@ export function SweepstakesScreen({ route }) {
 
 function RegionSweepstakes({ point }) {
   return (
-    <QueryView query={useReverseGeocode(point)} skeleton={<ListSkeleton leadingSize="thumbnail" />}>
+    <QueryView query={useReverseGeocode(point)} skeleton={<CardSkeleton />}>
       {({ regionKey }) => (
-        <SweepstakeList scopeField="regionKey" scopeValues={[regionKey, GLOBAL_REGION_KEY]} />
+        <SweepstakeList scopeField="regionKey" scopeValues={[regionKey, GLOBAL_REGION_KEY]} hasPosters />
       )}
     </QueryView>
   );
