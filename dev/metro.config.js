@@ -1,4 +1,10 @@
 import { getDefaultConfig } from 'expo/metro-config.js';
 import { dirname } from 'node:path';
 
-export default { ...getDefaultConfig(import.meta.dirname), watchFolders: [dirname(import.meta.dirname)] };
+const config = getDefaultConfig(import.meta.dirname);
+
+config.watchFolders = [dirname(import.meta.dirname)];
+// Each file that the browser tests write would otherwise start a refresh of the preview.
+config.resolver.blockList.push(/[\\/](screenshots|test-results)[\\/]/);
+
+export default config;

@@ -1,5 +1,5 @@
-import { captureState } from '../support/browser/captureState.js';
-import { test } from '../support/browser/fixtures.js';
+import { captureLoadedState, captureState } from '../support/browser/captureState.js';
+import { expect, test } from '../support/browser/fixtures.js';
 import {
   expectText,
   fillField,
@@ -8,6 +8,10 @@ import {
   selectTab,
   signInAsTestAccount,
 } from '../support/browser/interactions.js';
+import { createSeedLookalike } from '../support/browser/lookalikes.js';
+import { openApp } from '../support/browser/navigation.js';
+import { createUser, createUserWithRole } from '../support/factories/account.js';
+import { runAction } from '../support/server.js';
 
 test('leaving an edited profile asks before discarding', async ({ page }) => {
   await signInAsTestAccount(page, 'Ana Souza');
@@ -31,6 +35,7 @@ test('a social sign-in reaches the account that has its e-mail address', async (
   await pressButton(page, 'Settings');
 
   await expectText(page, 'ana@example.com');
+  await expect(page.getByRole('switch', { name: 'Reminders' })).toBeEnabled();
   await captureState(page, 'settings-default');
 });
 
@@ -43,4 +48,55 @@ test("another person's profile marks the shared interests", async ({ page }) => 
 
   await expectText(page, '2 shared');
   await captureState(page, 'user-profile-default');
+});
+
+test('account deletion loads again on Retry, and asks first', async ({ page }) => {
+  await page.route('**/us-central1/account', (route) => route.abort());
+  await openApp(page, await createUser(), 'DeleteAccount');
+  await expectText(page, 'This did not load');
+  await page.unrouteAll();
+
+  await pressButton(page, 'Retry');
+  await pressButton(page, 'Delete my account');
+
+  await expectText(page, 'This cannot be undone.');
+  await captureState(page, 'delete-account-confirmation');
+});
+
+test('an application goes from the invitation to a refusal', async ({ page }) => {
+  const [user, admin] = await Promise.all([createUser(), createUserWithRole('admin')]);
+  await openApp(page, user, 'CourierJobs');
+  await captureLoadedState(page, 'courier-jobs-apply');
+
+  await pressButton(page, 'Apply');
+  await fillField(page, 'About you', 'I have a bicycle and free afternoons in Ciudad Vieja.');
+  await pressButton(page, 'Send application');
+  await expectText(page, 'Under review');
+  await captureState(page, 'courier-jobs-pending');
+
+  await runAction(admin, 'decideApplication', { applicationId: `${user.id}_courier`, isApproved: false });
+  await expectText(page, 'Not approved');
+  await captureState(page, 'courier-jobs-declined');
+});
+
+test('a suspension closes the app at once', async ({ page }) => {
+  const [user, admin] = await Promise.all([createUser(), createUserWithRole('admin')]);
+  await openApp(page, user);
+
+  await runAction(admin, 'setSuspension', { otherUserId: user.id, isSuspended: true });
+
+  await expectText(page, 'Account suspended');
+  await captureState(page, 'account-suspended');
+});
+
+test("a profile's menu asks for the reason of a report", async ({ page }) => {
+  const { id: userId } = await createSeedLookalike('bruno');
+  await openApp(page, await createUser(), 'UserProfile', { userId });
+
+  await pressButton(page, 'Profile options');
+  await captureState(page, 'user-profile-menu');
+  await pressButton(page, 'Report user');
+
+  await expectText(page, 'What is the problem?');
+  await captureState(page, 'user-profile-report');
 });

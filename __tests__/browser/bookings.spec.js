@@ -1,12 +1,19 @@
-import { captureState } from '../support/browser/captureState.js';
+import { captureLoadedState, captureState } from '../support/browser/captureState.js';
 import { test } from '../support/browser/fixtures.js';
 import {
   expectText,
+  fillField,
   openPlace,
   pressButton,
   selectTab,
   signInAsTestAccount,
 } from '../support/browser/interactions.js';
+import { createSeedLookalike } from '../support/browser/lookalikes.js';
+import { openApp } from '../support/browser/navigation.js';
+import { createUser } from '../support/factories/account.js';
+import { bookSlot, createCalendar, getMorningInDays } from '../support/factories/bookings.js';
+import { createPlace } from '../support/factories/places.js';
+import { runAction } from '../support/server.js';
 
 const selectTomorrow = (page) =>
   page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').nth(1).click();
@@ -56,4 +63,39 @@ test("a provider sees the day's bookings and the waiting requests", async ({ pag
   await captureState(page, 'agenda-default');
   await pressButton(page, 'Edit calendar');
   await captureState(page, 'calendar-form-hourly');
+});
+
+test("a customer sees the provider's answer to a request", async ({ page }) => {
+  const [customer, provider] = await Promise.all([createUser(), createSeedLookalike('gonzalo')]);
+  const bookingId = await bookSlot(
+    customer,
+    await createCalendar({ provider, timeZone: 'Europe/Lisbon' }),
+    getMorningInDays(3),
+    {
+      mode: 'request',
+    },
+  );
+  await openApp(page, customer, 'Booking', { bookingId });
+  await captureLoadedState(page, 'booking-requested');
+
+  await runAction(provider, 'declineBooking', { bookingId });
+
+  await expectText(page, 'Declined');
+  await captureState(page, 'booking-declined');
+});
+
+test('a provider offers a room by the night', async ({ page }) => {
+  const place = await createPlace({ name: 'Hostal del Puerto' });
+  await openApp(page, await createUser(), 'Place', { placeId: place.id, tab: 'calendars' });
+
+  await pressButton(page, 'Offer');
+  await page.getByRole('radio', { name: 'Daily' }).click();
+  await fillField(page, 'Title', 'Room with a balcony');
+  await fillField(page, 'Price of a night', '2400');
+  await captureState(page, 'calendar-form-daily');
+  await pressButton(page, 'Save calendar');
+
+  await pressButton(page, /^Room with a balcony/);
+  await expectText(page, 'Block this night');
+  await captureLoadedState(page, 'agenda-empty');
 });

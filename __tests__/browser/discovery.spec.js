@@ -1,6 +1,10 @@
 import { captureState } from '../support/browser/captureState.js';
 import { test } from '../support/browser/fixtures.js';
 import { expectText, pressButton, selectTab, signInAsTestAccount } from '../support/browser/interactions.js';
+import { openApp, openScreen } from '../support/browser/navigation.js';
+import { createUser } from '../support/factories/account.js';
+import { createPlaceInNewRegion } from '../support/factories/matching.js';
+import { createCheckIn } from '../support/factories/places.js';
 
 test('hot places show on a map and in a list by region', async ({ page }) => {
   await signInAsTestAccount(page, 'Ana Souza');
@@ -28,4 +32,26 @@ test('swiping right on someone who likes the user makes a match', async ({ page 
 
   await expectText(page, 'You and Valentina like each other.');
   await captureState(page, 'game-match');
+});
+
+test('the game needs its switch, a check-in and other players', async ({ page }) => {
+  const user = await createUser();
+  await openApp(page, user, 'Game');
+  await captureState(page, 'game-off');
+
+  await pressButton(page, 'Turn the game on');
+  await expectText(page, 'Check in first');
+  await captureState(page, 'game-no-region');
+
+  await createCheckIn(user, await createPlaceInNewRegion());
+  await openScreen(page, 'Game');
+  await expectText(page, 'Nobody left for now');
+  await captureState(page, 'game-empty');
+});
+
+test('the game is closed to a minor', async ({ page }) => {
+  await openApp(page, await createUser({ birthYear: new Date().getFullYear() - 15 }), 'Game');
+
+  await expectText(page, 'For ages 18 and over');
+  await captureState(page, 'game-underage');
 });

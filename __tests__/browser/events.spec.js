@@ -1,6 +1,8 @@
+import { kebabCase } from 'es-toolkit/string/kebabCase';
 import decodeQrCode from 'jsqr';
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { captureState } from '../support/browser/captureState.js';
+import { captureLoadedState, captureState } from '../support/browser/captureState.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import {
   expectText,
@@ -9,6 +11,12 @@ import {
   selectTab,
   signInAsTestAccount,
 } from '../support/browser/interactions.js';
+import { createSeedLookalike } from '../support/browser/lookalikes.js';
+import { openApp } from '../support/browser/navigation.js';
+import { createUser } from '../support/factories/account.js';
+import { buyTickets, createEvent } from '../support/factories/events.js';
+import { openDirectChat, sendMessage } from '../support/factories/social.js';
+import { runAction } from '../support/server.js';
 
 test('a screenshot of a ticket in the dark theme decodes to its code', async ({ page }) => {
   await signInAsTestAccount(page, 'Ana Souza');
@@ -27,6 +35,18 @@ test('a screenshot of a ticket in the dark theme decodes to its code', async ({ 
   expect(decodeQrCode(data, info.width, info.height, { inversionAttempts: 'dontInvert' }).data).toBe(
     printedCode.replaceAll(' ', ''),
   );
+});
+
+test('a stored ticket opens offline', async ({ page, context }) => {
+  await signInAsTestAccount(page, 'Ana Souza');
+  await selectTab(page, 'Wallet');
+  await expectText(page, 'Rooftop Jazz');
+  await context.setOffline(true);
+
+  await pressButton(page, 'Show QR');
+
+  await expect(page.getByRole('img', { name: 'Ticket QR code' })).toBeVisible();
+  await captureState(page, 'ticket-stored');
 });
 
 test("the map leads to the region's events and their tickets", async ({ page }) => {
@@ -63,4 +83,54 @@ test('an organiser admits a guest by name', async ({ page }) => {
 
   await expectText(page, 'Valid ticket for one guest.');
   await captureState(page, 'door-admit');
+});
+
+test('the door names each reason for a refusal', async ({ page }) => {
+  const [organiser, guest] = await Promise.all([createUser(), createSeedLookalike('bruno')]);
+  const event = await createEvent(organiser);
+  const [usedTicket, refundedTicket] = await buyTickets(guest, event, 2);
+  const [otherTicket] = await buyTickets(guest, await createEvent(organiser));
+  await runAction(organiser, 'scanTicket', {
+    eventId: event.eventId,
+    scanId: randomUUID(),
+    target: { code: usedTicket.code },
+  });
+  await runAction(organiser, 'refundTicket', { ticketId: refundedTicket.id });
+  await openApp(page, organiser, 'Door', { eventId: event.eventId });
+  await page.getByRole('radio', { name: 'Code' }).click();
+  await captureState(page, 'door-code');
+
+  async function checkCode(code, expectedHeading) {
+    await fillField(page, 'Ticket code', code);
+    await pressButton(page, 'Check ticket');
+    await expectText(page, expectedHeading);
+    await captureState(page, `door-${kebabCase(expectedHeading)}`);
+    await pressButton(page, 'Next ticket');
+  }
+
+  await checkCode(usedTicket.code, 'Already used');
+  await checkCode(refundedTicket.code, 'Refunded');
+  await checkCode(otherTicket.code, 'Wrong event');
+  await checkCode('0000 0000 0000 0000', 'Unknown code');
+  await page.route('**/us-central1/events', (route) => route.abort());
+  await checkCode(usedTicket.code, 'Not checked');
+});
+
+test('an organiser publishes a draft, looks for door staff and cancels', async ({ page }) => {
+  const [organiser, friend] = await Promise.all([createUser(), createSeedLookalike('bruno')]);
+  await sendMessage(organiser, await openDirectChat(organiser, friend));
+  const { eventId } = await createEvent(organiser, { isDraft: true });
+  await openApp(page, organiser, 'ManageEvent', { eventId });
+  await captureLoadedState(page, 'manage-event-draft');
+
+  await pressButton(page, 'Publish');
+  await pressButton(page, 'Add door staff');
+  await captureLoadedState(page, 'manage-event-staff');
+  await pressButton(page, /^Bruno/);
+
+  await pressButton(page, 'Cancel event');
+  await pressButton(page, 'Cancel and refund all');
+  await expectText(page, 'Refunds start within a minute.');
+  await pressButton(page, /^Candombe Night/);
+  await captureLoadedState(page, 'event-cancelled');
 });

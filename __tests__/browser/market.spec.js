@@ -1,4 +1,4 @@
-import { captureState } from '../support/browser/captureState.js';
+import { captureLoadedState, captureState } from '../support/browser/captureState.js';
 import { test } from '../support/browser/fixtures.js';
 import {
   expectText,
@@ -7,6 +7,11 @@ import {
   selectTab,
   signInAsTestAccount,
 } from '../support/browser/interactions.js';
+import { openApp } from '../support/browser/navigation.js';
+import { createUser, createUserWithRole } from '../support/factories/account.js';
+import { createOpenDelivery } from '../support/factories/deliveries.js';
+import { createProduct } from '../support/factories/market.js';
+import { runAction } from '../support/server.js';
 
 test('a buyer orders by courier and gets a handover code', async ({ page }) => {
   await signInAsTestAccount(page, 'Mateo Silva');
@@ -71,4 +76,49 @@ test('a courier sees the address of their own job', async ({ page }) => {
 
   await expectText(page, 'Maldonado 1140');
   await captureState(page, 'courier-jobs-default');
+});
+
+test('a declined payment keeps the cart, and an unanswered one is being confirmed', async ({ page }) => {
+  const product = await createProduct();
+  await openApp(page, await createUser(), 'Product', { productId: product.id });
+  await pressButton(page, 'Add to cart');
+  await pressButton(page, 'View cart');
+
+  await pressButton(page, 'Pay UYU 160');
+  await pressButton(page, /^Decline/);
+  await expectText(page, 'Your payment was declined.');
+  await captureState(page, 'cart-declined');
+
+  await pressButton(page, 'Pay UYU 160');
+  await pressButton(page, /^Time out before/);
+  await expectText(page, 'Confirming your payment');
+  await captureState(page, 'cart-confirming');
+});
+
+test('a seller refunds an order whose delivery failed', async ({ page }) => {
+  const [{ seller, orderId }, courier] = await Promise.all([
+    createOpenDelivery(),
+    createUserWithRole('courier'),
+  ]);
+  for (const actionName of ['acceptDelivery', 'pickUpDelivery', 'failDelivery']) {
+    await runAction(courier, actionName, { orderId, reason: 'nobody_home' });
+  }
+  await openApp(page, seller, 'Order', { orderId });
+  await captureLoadedState(page, 'order-failed');
+
+  await pressButton(page, 'Refund');
+  await pressButton(page, 'Refund the buyer');
+
+  await expectText(page, '2 refunded');
+  await captureState(page, 'order-refunded');
+});
+
+test('a seller pauses a product', async ({ page }) => {
+  const seller = await createUser();
+  await openApp(page, seller, 'Product', { productId: (await createProduct({ seller })).id });
+
+  await pressButton(page, 'Pause');
+
+  await expectText(page, 'Paused');
+  await captureState(page, 'product-paused');
 });

@@ -10,7 +10,7 @@ import { getTimeInHours } from '../support/time.js';
 beforeEach(() => server.clearDatabase());
 
 const runJob = (now = new Date()) => recomputeHeatScores(buildContext({ now }));
-const listSummaryPlaces = async () => (await readRecord('heatRegions/UY.10')).places;
+const listSummaryPlaces = async () => (await readRecord('heatRegions/XX.01')).places;
 
 describe('a place with one visitor an hour ago', () => {
   let user;

@@ -13,7 +13,7 @@ beforeAll(async () => {
   await likeUser(liker, likedUser);
 });
 
-describe.each(['heat/regionIndex', 'heatRegions/UY.10'])('%s', (path) => {
+describe.each(['heat/regionIndex', 'heatRegions/XX.01'])('%s', (path) => {
   test('a member reads it', async () => {
     await assertSucceeds(getDocumentAs(liker, path));
   });
@@ -40,5 +40,5 @@ test("nobody reads a player's region", async () => {
 });
 
 test('nobody enters the game by writing their player document', async () => {
-  await assertFails(writeDocumentAs(liker, `players/${liker.id}`, { regionKey: 'UY.10' }));
+  await assertFails(writeDocumentAs(liker, `players/${liker.id}`, { regionKey: 'XX.01' }));
 });

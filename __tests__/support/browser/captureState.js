@@ -22,12 +22,12 @@ async function waitForIdleDocument(idleMs) {
 
 async function auditVariant(page, variantName) {
   await page.evaluate(waitForIdleDocument, 100);
-  const faults = [...(await page.evaluate(listLayoutFaults)), ...(await page.evaluate(listContrastFaults))];
+  const faults = [...(await page.evaluate(listLayoutFaults)), ...(await listContrastFaults(page))];
   expect.soft(faults, variantName).toEqual([]);
 }
 
 async function saveVariant(page, variantName) {
-  await page.evaluate(waitForIdleDocument, 500);
+  await page.evaluate(waitForIdleDocument, 300);
   await page.screenshot({ path: `screenshots/${variantName}.png` });
 }
 
@@ -51,4 +51,11 @@ export async function captureState(page, stateName) {
 
   await page.setViewportSize(viewport);
   await page.evaluate(waitForIdleDocument, 100);
+}
+
+/** Like captureState, once no skeleton is left. */
+export async function captureLoadedState(page, stateName) {
+  await page.evaluate(waitForIdleDocument, 100);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await captureState(page, stateName);
 }
