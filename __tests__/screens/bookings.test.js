@@ -74,7 +74,7 @@ test('a new daily calendar is listed with its nightly price', async () => {
 
   await pressButton('Save calendar');
 
-  expect(await screen.findByText('Café Lua · UYU 3,200 a night')).toBeOnTheScreen();
+  expect(await screen.findByText('UYU 3,200 a night · Café Lua')).toBeOnTheScreen();
 });
 
 test('tapping a reminder opens its booking', async () => {

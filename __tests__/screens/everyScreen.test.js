@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { addToCart } from '../../src/hooks/market/useCart.js';
 import { ROUTES_BY_SESSION_STATUS } from '../../src/navigation/routes.js';
 import { launchApp } from '../support/app/launchApp.js';
@@ -57,8 +57,9 @@ describe.each(['customer', 'owner', 'courier', 'admin'])('the screens of the %s'
   let leakedListenerCount;
 
   beforeAll(async () => {
-    await launchApp({ user: scenario[actorName] });
-    await screen.findByTestId('map');
+    const { reminders } = await launchApp({ user: scenario[actorName] });
+    // Reminders are set once the settings have loaded, on which the last background listener waits.
+    await waitFor(() => expect(reminders.replaceAll).toHaveBeenCalled());
     returnToMap();
     await addToCart(scenario.product);
     const initialListenerCount = mockOpenListeners.size;

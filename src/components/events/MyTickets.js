@@ -5,6 +5,7 @@ import { unionBy } from 'es-toolkit/array/unionBy';
 import { StyleSheet } from 'react-native';
 import { EventPoster, EventRow } from './EventPoster.js';
 import { useStoredTickets, useTicketHistory } from '../../hooks/events/useTickets.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useNowAtDeadlines } from '../../hooks/useNow.js';
 import { SPACING } from '../../theme/themes.js';
 import { formatCount, joinDetails } from '../../utils/formatText.js';
@@ -36,6 +37,7 @@ function describeEvent({ startsAt, timeZone, ticketCount }) {
 
 export function MyTickets({ emptyAction }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const tickets = useStoredTickets();
   const historyQuery = useTicketHistory();
   const events = listTicketEvents(unionBy(tickets ?? [], historyQuery.data ?? [], ({ id }) => id));
@@ -58,7 +60,12 @@ export function MyTickets({ emptyAction }) {
             <Text variant="subtitle">{event.title}</Text>
             <Caption content={describeEvent(event)} />
           </Column>
-          <Button label="Show QR" icon="qr-code-outline" isSmall onPress={() => openTickets(event)} />
+          <Button
+            label="Show QR"
+            icon={!isNarrow && 'qr-code-outline'}
+            isSmall
+            onPress={() => openTickets(event)}
+          />
         </Row>
       </Card>
     </Column>

@@ -11,6 +11,7 @@ import { SIZES } from '../../theme/themes.js';
 import { CheckInSheet } from '../checkIns/CheckInSheet.js';
 import { GiveawayBanners } from '../sweepstakes/GiveawayBanners.js';
 import { TabStrip } from '../ui/TabStrip.js';
+import { COMPACT_FONT_SCALE_LIMIT, FontScaleLimitContext } from '../ui/Text.js';
 
 const TAB_STRIP_HEIGHT = SIZES.touchTarget + SIZES.hairline;
 
@@ -45,9 +46,11 @@ export function PlacePage({ place, tabs, selectedTab, onSelectTab }) {
           onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}
           style={styles.summary}
         >
-          <PlaceCover place={place} />
-          <PlaceStatusRow {...sharedProps} />
-          <GiveawayBanners placeId={place.id} />
+          <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>
+            <PlaceCover place={place} />
+            <PlaceStatusRow {...sharedProps} />
+            <GiveawayBanners placeId={place.id} />
+          </FontScaleLimitContext>
         </View>
         <TabStrip tabs={tabs} value={selectedTab.value} onChange={selectTab} />
       </Animated.View>

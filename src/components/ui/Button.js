@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from './Icon.js';
 import { Row } from './Stack.js';
-import { Text } from './Text.js';
+import { COMPACT_FONT_SCALE_LIMIT, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useIsOffline } from '../../hooks/useConnection.js';
 import { useStyles, useTheme } from '../../theme/ThemeProvider.js';
@@ -45,7 +45,12 @@ export function Button({
     >
       <Row gap="sm" justify="center" style={isBusy && styles.hidden}>
         {icon && <Icon name={icon} size="iconSmall" color={labelColor} />}
-        <Text variant="button" color={labelColor} align="center">
+        <Text
+          variant="button"
+          color={labelColor}
+          align="center"
+          {...(isSmall && { maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT })}
+        >
           {label}
         </Text>
       </Row>

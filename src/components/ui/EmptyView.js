@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Button } from './Button.js';
 import { Column } from './Stack.js';
 import { StatusIcon } from './StatusIcon.js';
-import { Text } from './Text.js';
+import { COMPACT_FONT_SCALE_LIMIT, Text } from './Text.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 
 /** Says why there is no content. `action` holds the props of a Button. `isCompact` fits a sheet. */
@@ -13,10 +13,15 @@ export function EmptyView({ icon, tone, title, message, action, isCompact }) {
     <Column gap={isCompact ? 'md' : 'gutter'} align="center" style={isCompact ? styles.compact : styles.full}>
       {!isCompact && <StatusIcon icon={icon} tone={tone} />}
       <Column gap="sm">
-        <Text role="heading" variant={isCompact ? 'subtitle' : 'heading'} align="center">
+        <Text
+          role="heading"
+          variant={isCompact ? 'subtitle' : 'heading'}
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
           {title}
         </Text>
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           {message}
         </Text>
       </Column>

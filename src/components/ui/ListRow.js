@@ -15,7 +15,7 @@ export function ListRow({
   icon,
   leading,
   title,
-  titleLineCount = 2,
+  titleLineCount = 3,
   isSentence,
   titleAccessory,
   caption,
@@ -46,7 +46,7 @@ export function ListRow({
           </Text>
           {titleAccessory}
         </Row>
-        <Caption content={caption} numberOfLines={2} />
+        <Caption content={caption} numberOfLines={3} />
       </Column>
       <Caption content={value} />
       {trailing}

@@ -1,6 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Caption } from './Caption.js';
 import { Column } from './Stack.js';
+import { COMPACT_FONT_SCALE_LIMIT, FontScaleLimitContext } from './Text.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { SPACING } from '../../theme/themes.js';
 
@@ -16,7 +17,8 @@ export function ScreenFooter({ onLayout, children }) {
       onLayout={onLayout}
       style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}
     >
-      {children}
+      {/* It does not scroll, so larger text would leave no room between it and the header. */}
+      <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>{children}</FontScaleLimitContext>
     </Column>
   );
 }
