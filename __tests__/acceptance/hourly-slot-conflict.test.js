@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl, selectTab } from '../support/app/interactions.js';
 import { launchApp } from '../support/app/launchApp.js';
 import { createUser } from '../support/factories/account.js';
-import { bookSlot, createCalendar, getMorningInDays } from '../support/factories/bookings.js';
+import { bookSlot, createCalendar, getSlotStartInDays } from '../support/factories/bookings.js';
 import { listRecords } from '../support/server.js';
 
 test('of two users who book 10:00, one is confirmed and the other sees "Slot just taken"', async () => {
@@ -12,7 +12,7 @@ test('of two users who book 10:00, one is confirmed and the other sees "Slot jus
     createUser(),
     createUser(),
   ]);
-  const startTime = getMorningInDays(3);
+  const startTime = getSlotStartInDays(3);
   await launchApp({ user: secondUser, link: `rambla://places/${calendar.placeId}` });
   await selectTab('Calendars');
   await pressButton('Haircut');

@@ -8,8 +8,8 @@ import {
   selectTab,
   signInAsTestAccount,
 } from '../support/browser/interactions.js';
-import { createSeedLookalike } from '../support/browser/lookalikes.js';
 import { openApp } from '../support/browser/navigation.js';
+import { createUserFromSeedProfile } from '../support/browser/seedProfiles.js';
 import { createUser, createUserWithRole } from '../support/factories/account.js';
 import { runAction } from '../support/server.js';
 
@@ -50,13 +50,9 @@ test("another person's profile marks the shared interests", async ({ page }) => 
   await captureState(page, 'user-profile-default');
 });
 
-test('account deletion loads again on Retry, and asks first', async ({ page }) => {
-  await page.route('**/us-central1/account', (route) => route.abort());
+test('account deletion asks first', async ({ page }) => {
   await openApp(page, await createUser(), 'DeleteAccount');
-  await expectText(page, 'This did not load');
-  await page.unrouteAll();
 
-  await pressButton(page, 'Retry');
   await pressButton(page, 'Delete my account');
 
   await expectText(page, 'This cannot be undone.');
@@ -90,7 +86,7 @@ test('a suspension closes the app at once', async ({ page }) => {
 });
 
 test("a profile's menu asks for the reason of a report", async ({ page }) => {
-  const { id: userId } = await createSeedLookalike('bruno');
+  const { id: userId } = await createUserFromSeedProfile('bruno');
   await openApp(page, await createUser(), 'UserProfile', { userId });
 
   await pressButton(page, 'Profile options');

@@ -8,10 +8,10 @@ import {
   selectTab,
   signInAsTestAccount,
 } from '../support/browser/interactions.js';
-import { createSeedLookalike } from '../support/browser/lookalikes.js';
 import { openApp } from '../support/browser/navigation.js';
+import { createUserFromSeedProfile } from '../support/browser/seedProfiles.js';
 import { createUser } from '../support/factories/account.js';
-import { bookSlot, createCalendar, getMorningInDays } from '../support/factories/bookings.js';
+import { bookSlot, createCalendar, getSlotStartInDays } from '../support/factories/bookings.js';
 import { createPlace } from '../support/factories/places.js';
 import { runAction } from '../support/server.js';
 
@@ -66,11 +66,11 @@ test("a provider sees the day's bookings and the waiting requests", async ({ pag
 });
 
 test("a customer sees the provider's answer to a request", async ({ page }) => {
-  const [customer, provider] = await Promise.all([createUser(), createSeedLookalike('gonzalo')]);
+  const [customer, provider] = await Promise.all([createUser(), createUserFromSeedProfile('gonzalo')]);
   const bookingId = await bookSlot(
     customer,
     await createCalendar({ provider, timeZone: 'Europe/Lisbon' }),
-    getMorningInDays(3),
+    getSlotStartInDays(3),
     {
       mode: 'request',
     },

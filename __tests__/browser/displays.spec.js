@@ -2,16 +2,18 @@ import { seedAds } from '../../dev/seed/displays.js';
 import { captureState } from '../support/browser/captureState.js';
 import { test } from '../support/browser/fixtures.js';
 import { expectText, pressButton, selectTab, signInAsTestAccount } from '../support/browser/interactions.js';
-import { createSeedLookalike } from '../support/browser/lookalikes.js';
+import { createUserFromSeedProfile } from '../support/browser/seedProfiles.js';
 import { createChest, createVenue, pairDisplay } from '../support/factories/displays.js';
 import { createOrder, createProduct } from '../support/factories/market.js';
 import { createCheckIn } from '../support/factories/places.js';
 import { runAction, server } from '../support/server.js';
 import { getTimeInHours } from '../support/time.js';
 
-async function fillVenue({ operator, place }) {
+async function createGuestsAndOrders({ operator, place }) {
   const product = await createProduct({ seller: operator, place });
-  const guests = await Promise.all(['lucia', 'mateo', 'sofia', 'bruno', 'julieta'].map(createSeedLookalike));
+  const guests = await Promise.all(
+    ['lucia', 'mateo', 'sofia', 'bruno', 'julieta'].map(createUserFromSeedProfile),
+  );
   for (const [index, guest] of guests.entries()) {
     await runAction(guest, 'setShowOnDisplay', { showOnDisplay: true });
     await createCheckIn(guest, place);
@@ -37,7 +39,7 @@ test.describe('on a television', () => {
       category: 'bar',
       photoUrl: null,
     });
-    const [guest] = await fillVenue(venue);
+    const [guest] = await createGuestsAndOrders(venue);
     await page.goto('/');
     await pressButton(page, 'Use this device as a venue display');
     const pairCode = await page.getByRole('img', { name: /Pair code \d{6}/ }).textContent();

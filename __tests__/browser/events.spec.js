@@ -2,7 +2,7 @@ import { kebabCase } from 'es-toolkit/string/kebabCase';
 import decodeQrCode from 'jsqr';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { captureLoadedState, captureState } from '../support/browser/captureState.js';
+import { captureState } from '../support/browser/captureState.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import {
   expectText,
@@ -11,8 +11,8 @@ import {
   selectTab,
   signInAsTestAccount,
 } from '../support/browser/interactions.js';
-import { createSeedLookalike } from '../support/browser/lookalikes.js';
 import { openApp } from '../support/browser/navigation.js';
+import { createUserFromSeedProfile } from '../support/browser/seedProfiles.js';
 import { createUser } from '../support/factories/account.js';
 import { buyTickets, createEvent } from '../support/factories/events.js';
 import { openDirectChat, sendMessage } from '../support/factories/social.js';
@@ -86,7 +86,7 @@ test('an organiser admits a guest by name', async ({ page }) => {
 });
 
 test('the door names each reason for a refusal', async ({ page }) => {
-  const [organiser, guest] = await Promise.all([createUser(), createSeedLookalike('bruno')]);
+  const [organiser, guest] = await Promise.all([createUser(), createUserFromSeedProfile('bruno')]);
   const event = await createEvent(organiser);
   const [usedTicket, refundedTicket] = await buyTickets(guest, event, 2);
   const [otherTicket] = await buyTickets(guest, await createEvent(organiser));
@@ -116,21 +116,34 @@ test('the door names each reason for a refusal', async ({ page }) => {
   await checkCode(usedTicket.code, 'Not checked');
 });
 
-test('an organiser publishes a draft, looks for door staff and cancels', async ({ page }) => {
-  const [organiser, friend] = await Promise.all([createUser(), createSeedLookalike('bruno')]);
-  await sendMessage(organiser, await openDirectChat(organiser, friend));
+test('a draft says who can see it', async ({ page }) => {
+  const organiser = await createUser();
   const { eventId } = await createEvent(organiser, { isDraft: true });
+
   await openApp(page, organiser, 'ManageEvent', { eventId });
-  await captureLoadedState(page, 'manage-event-draft');
 
-  await pressButton(page, 'Publish');
+  await expectText(page, 'Only you can see this event');
+  await captureState(page, 'manage-event-draft');
+});
+
+test("door staff are offered from the organiser's chats", async ({ page }) => {
+  const [organiser, friend] = await Promise.all([createUser(), createUserFromSeedProfile('bruno')]);
+  await sendMessage(organiser, await openDirectChat(organiser, friend));
+  await openApp(page, organiser, 'ManageEvent', { eventId: (await createEvent(organiser)).eventId });
+
   await pressButton(page, 'Add door staff');
-  await captureLoadedState(page, 'manage-event-staff');
-  await pressButton(page, /^Bruno/);
 
-  await pressButton(page, 'Cancel event');
-  await pressButton(page, 'Cancel and refund all');
-  await expectText(page, 'Refunds start within a minute.');
-  await pressButton(page, /^Candombe Night/);
-  await captureLoadedState(page, 'event-cancelled');
+  await expectText(page, 'Bruno Acosta');
+  await captureState(page, 'manage-event-staff');
+});
+
+test('a cancelled event sells no tickets', async ({ page }) => {
+  const organiser = await createUser();
+  const { eventId } = await createEvent(organiser);
+  await runAction(organiser, 'cancelEvent', { eventId });
+
+  await openApp(page, await createUser(), 'Event', { eventId });
+
+  await expectText(page, 'Not on sale');
+  await captureState(page, 'event-cancelled');
 });

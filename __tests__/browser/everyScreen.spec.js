@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit/function/noop';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { kebabCase } from 'es-toolkit/string/kebabCase';
 import { captureLoadedState, captureState } from '../support/browser/captureState.js';
-import { test } from '../support/browser/fixtures.js';
+import { expect, test } from '../support/browser/fixtures.js';
 import { expectText, pressButton } from '../support/browser/interactions.js';
 import { openApp, openScreen } from '../support/browser/navigation.js';
 import { buildProfileInput, createUser, createUserWithRole } from '../support/factories/account.js';
@@ -23,6 +23,9 @@ const RECORD_SCREENS =
   /^(Place timeline|UserProfile|Chat|Group|Order|Booking|Event|Tickets|Chest|Sweepstake)$/;
 // A listener that fails shows the offline state, so only these can show an error.
 const CALLABLE_SCREENS = /^(RegionEvents|Sweepstakes|Game|DeleteAccount|Attendees|PostReview)$/;
+
+const EMPTY_HEADING = /^(No |Nobody |Nothing |Where are you|Put Rambla)/;
+const MISSING_HEADING = /^No (access|ticket)|not found|not available|withdrawn/;
 
 const SUBMIT_LABELS = {
   Apply: 'Send application',
@@ -90,9 +93,10 @@ test('every list says how to fill it', async ({ page }) => {
   ]);
   await openApp(page, user);
 
-  await visitScreens(page, listVisits(LIST_SCREENS, { place }), (screenName) =>
-    captureLoadedState(page, `${screenName}-empty`),
-  );
+  await visitScreens(page, listVisits(LIST_SCREENS, { place }), async (screenName) => {
+    await expect(page.getByRole('heading', { name: EMPTY_HEADING })).toBeVisible();
+    await captureLoadedState(page, `${screenName}-empty`);
+  });
 });
 
 test('a screen whose record is gone says so', async ({ page }) => {
@@ -102,7 +106,10 @@ test('a screen whose record is gone says so', async ({ page }) => {
   }));
   await openApp(page, await createUser());
 
-  await visitScreens(page, visits, (screenName) => captureLoadedState(page, `${screenName}-missing`));
+  await visitScreens(page, visits, async (screenName) => {
+    await expect(page.getByRole('heading', { name: MISSING_HEADING })).toBeVisible();
+    await captureState(page, `${screenName}-missing`);
+  });
 });
 
 test('a screen whose request fails offers a retry', async ({ page }) => {

@@ -1,8 +1,8 @@
 import { captureLoadedState, captureState } from '../support/browser/captureState.js';
 import { test } from '../support/browser/fixtures.js';
 import { expectText, fillField, pressButton } from '../support/browser/interactions.js';
-import { createSeedLookalike } from '../support/browser/lookalikes.js';
 import { openApp } from '../support/browser/navigation.js';
+import { createUserFromSeedProfile } from '../support/browser/seedProfiles.js';
 import { createUser } from '../support/factories/account.js';
 import {
   createChest,
@@ -18,7 +18,7 @@ let venue;
 let guest;
 
 test.beforeEach(async () => {
-  [venue, guest] = await Promise.all([createVenue(), createSeedLookalike('lucia')]);
+  [venue, guest] = await Promise.all([createVenue(), createUserFromSeedProfile('lucia')]);
 });
 
 const drawChest = (chest) => runAction(guest, 'refreshChest', chest, { now: getTimeInHours(1) });

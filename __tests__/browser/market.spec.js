@@ -78,22 +78,22 @@ test('a courier sees the address of their own job', async ({ page }) => {
   await captureState(page, 'courier-jobs-default');
 });
 
-test('a declined payment keeps the cart, and an unanswered one is being confirmed', async ({ page }) => {
-  const product = await createProduct();
-  await openApp(page, await createUser(), 'Product', { productId: product.id });
-  await pressButton(page, 'Add to cart');
-  await pressButton(page, 'View cart');
+for (const [stateName, cardName, expectedText] of [
+  ['declined', /^Decline/, 'Your payment was declined.'],
+  ['confirming', /^Time out before/, 'Confirming your payment'],
+]) {
+  test(`the cart shows a payment that is ${stateName}`, async ({ page }) => {
+    await openApp(page, await createUser(), 'Product', { productId: (await createProduct()).id });
+    await pressButton(page, 'Add to cart');
+    await pressButton(page, 'View cart');
 
-  await pressButton(page, 'Pay UYU 160');
-  await pressButton(page, /^Decline/);
-  await expectText(page, 'Your payment was declined.');
-  await captureState(page, 'cart-declined');
+    await pressButton(page, 'Pay UYU 160');
+    await pressButton(page, cardName);
 
-  await pressButton(page, 'Pay UYU 160');
-  await pressButton(page, /^Time out before/);
-  await expectText(page, 'Confirming your payment');
-  await captureState(page, 'cart-confirming');
-});
+    await expectText(page, expectedText);
+    await captureState(page, `cart-${stateName}`);
+  });
+}
 
 test('a seller refunds an order whose delivery failed', async ({ page }) => {
   const [{ seller, orderId }, courier] = await Promise.all([

@@ -9,8 +9,8 @@ import {
   selectTab,
   signInAsTestAccount,
 } from '../support/browser/interactions.js';
-import { createSeedLookalike } from '../support/browser/lookalikes.js';
 import { openApp } from '../support/browser/navigation.js';
+import { createUserFromSeedProfile } from '../support/browser/seedProfiles.js';
 import { createUser } from '../support/factories/account.js';
 import { openChatRequest } from '../support/factories/social.js';
 
@@ -71,7 +71,7 @@ test('a reply quotes its message in the composer', async ({ page }) => {
   await captureState(page, 'chat-replying');
 });
 
-test('a message request can be accepted or declined', async ({ page }) => {
+test('a message request is shown with its answers', async ({ page }) => {
   await signInAsTestAccount(page, 'Ana Souza');
   await selectTab(page, 'Chats');
   await pressButton(page, /^Requests/);
@@ -106,7 +106,7 @@ test('an admin sees the reported post', async ({ page }) => {
 });
 
 test('a first message to a stranger waits as a request', async ({ page }) => {
-  const [sender, recipient] = await Promise.all([createUser(), createSeedLookalike('sofia')]);
+  const [sender, recipient] = await Promise.all([createUser(), createUserFromSeedProfile('sofia')]);
   await openApp(page, sender, 'Chat', { conversationId: (await openChatRequest(sender, recipient)).id });
   await captureLoadedState(page, 'chat-empty');
 

@@ -21,23 +21,25 @@ beforeEach(async () => {
   calendar = await createCalendar({ provider });
 });
 
-const bookAt = (startTime = SLOT_START, options = {}) =>
+const bookSlotAt = (startTime = SLOT_START, options = {}) =>
   bookSlot(customer, calendar, startTime, { now, ...options });
-const cancelAt = (user, bookingId, time) =>
+const cancelBookingAt = (user, bookingId, time) =>
   runAction(user, 'cancelBooking', { bookingId }, { now: new Date(time) });
 const readStatus = async (bookingId) => (await readRecord(`bookings/${bookingId}`)).status;
 const listBookings = () => listRecords('bookings', { calendarId: calendar.id });
 
 describe('slots', () => {
   test('of 20 simultaneous bookings, one is confirmed and one is charged', async () => {
-    expect(await countOutcomes(range(20).map(() => bookAt()))).toEqual({ fulfilled: 1, slot_taken: 19 });
+    expect(await countOutcomes(range(20).map(() => bookSlotAt()))).toEqual({ fulfilled: 1, slot_taken: 19 });
 
     expect(await listBookings()).toMatchObject([{ status: 'confirmed' }]);
     expect(await listCharges(provider.id)).toHaveLength(1);
   });
 
   test('the database decides between two server instances', async () => {
-    const outcomes = await countOutcomes(range(2).map(() => bookAt(SLOT_START, { lock: new AsyncLock() })));
+    const outcomes = await countOutcomes(
+      range(2).map(() => bookSlotAt(SLOT_START, { lock: new AsyncLock() })),
+    );
 
     expect(outcomes).toEqual({ fulfilled: 1, slot_taken: 1 });
   });
@@ -45,14 +47,14 @@ describe('slots', () => {
   test('in Kathmandu, 09:00 is accepted and 09:15 is refused', async () => {
     calendar = await createCalendar({ timeZone: 'Asia/Kathmandu' });
 
-    await expect(bookAt('2027-03-01T09:15:00+05:45')).rejects.toMatchObject({ code: 'time_not_offered' });
-    expect(await readStatus(await bookAt('2027-03-01T09:00:00+05:45'))).toBe('confirmed');
+    await expect(bookSlotAt('2027-03-01T09:15:00+05:45')).rejects.toMatchObject({ code: 'time_not_offered' });
+    expect(await readStatus(await bookSlotAt('2027-03-01T09:00:00+05:45'))).toBe('confirmed');
   });
 
   test('a slot within the minimum notice is refused', async () => {
     calendar = await createCalendar({ noticeHours: 2 });
 
-    await expect(bookAt(SLOT_START, { now: new Date('2027-03-01T08:30:00Z') })).rejects.toMatchObject({
+    await expect(bookSlotAt(SLOT_START, { now: new Date('2027-03-01T08:30:00Z') })).rejects.toMatchObject({
       code: 'time_not_offered',
     });
   });
@@ -63,13 +65,13 @@ describe('slots', () => {
   ])('%s takes the slot off offer', async (actionName, input) => {
     await runAction(provider, actionName, { calendarId: calendar.id, isBlocked: true, ...input }, { now });
 
-    await expect(bookAt()).rejects.toMatchObject({ code: 'time_not_offered' });
+    await expect(bookSlotAt()).rejects.toMatchObject({ code: 'time_not_offered' });
   });
 
   test('a declined payment holds no time', async () => {
-    await bookAt(SLOT_START, { paymentToken: 'declined' });
+    await bookSlotAt(SLOT_START, { paymentToken: 'declined' });
 
-    expect(await readStatus(await bookAt())).toBe('confirmed');
+    expect(await readStatus(await bookSlotAt())).toBe('confirmed');
   });
 });
 
@@ -100,13 +102,13 @@ describe('stays', () => {
 
 describe('cancelling', () => {
   test('24 h 1 min before the start refunds the booking', async () => {
-    await cancelAt(customer, await bookAt(), '2027-02-28T09:59:00Z');
+    await cancelBookingAt(customer, await bookSlotAt(), '2027-02-28T09:59:00Z');
 
     expect(await getNetChargedCents(provider.id)).toBe(0);
   });
 
   test('23 h 59 min before the start is refused with the reason', async () => {
-    const cancellation = cancelAt(customer, await bookAt(), '2027-02-28T10:01:00Z');
+    const cancellation = cancelBookingAt(customer, await bookSlotAt(), '2027-02-28T10:01:00Z');
 
     await expect(cancellation).rejects.toMatchObject({
       code: 'cancellation_too_late',
@@ -115,17 +117,17 @@ describe('cancelling', () => {
   });
 
   test('is always open to the provider', async () => {
-    const bookingId = await bookAt();
+    const bookingId = await bookSlotAt();
 
-    await cancelAt(provider, bookingId, '2027-03-01T09:59:00Z');
+    await cancelBookingAt(provider, bookingId, '2027-03-01T09:59:00Z');
 
     expect(await readStatus(bookingId)).toBe('cancelled');
   });
 
   test('frees the slot and keeps the record', async () => {
-    await cancelAt(customer, await bookAt(), now);
+    await cancelBookingAt(customer, await bookSlotAt(), now);
 
-    await bookAt();
+    await bookSlotAt();
 
     expect(await listBookings()).toMatchObject([{ status: 'cancelled' }, { status: 'confirmed' }]);
   });
@@ -133,13 +135,13 @@ describe('cancelling', () => {
 
 describe('requests', () => {
   test('hold their time', async () => {
-    await bookAt(SLOT_START, { mode: 'request' });
+    await bookSlotAt(SLOT_START, { mode: 'request' });
 
-    await expect(bookAt()).rejects.toMatchObject({ code: 'slot_taken' });
+    await expect(bookSlotAt()).rejects.toMatchObject({ code: 'slot_taken' });
   });
 
   test('cannot be confirmed by their customer', async () => {
-    const bookingId = await bookAt(SLOT_START, { mode: 'request' });
+    const bookingId = await bookSlotAt(SLOT_START, { mode: 'request' });
 
     await expect(runAction(customer, 'confirmBooking', { bookingId }, { now })).rejects.toMatchObject({
       code: 'forbidden',
@@ -152,7 +154,7 @@ test.each([
   ['request', '2027-02-02T00:00:00Z', 'declined'],
   ['payment', '2027-03-01T10:30:00Z', 'completed'],
 ])('the job leaves a booking by %s at %s as %s', async (mode, jobTime, expectedStatus) => {
-  const bookingId = await bookAt(SLOT_START, { mode });
+  const bookingId = await bookSlotAt(SLOT_START, { mode });
 
   await closeDueBookings(buildContext({ now: new Date(jobTime) }));
 
@@ -161,7 +163,7 @@ test.each([
 
 test("the confirmation's calendar file has the start in UTC and the title as plain text", async () => {
   calendar = await createCalendar({ title: 'Cut; shave,\nEND:VEVENT' });
-  await bookAt();
+  await bookSlotAt();
 
   const [{ calendarFile }] = await listRecords('mailOutbox', { recipientId: customer.id });
 
@@ -218,11 +220,11 @@ test('after a seeded sequence of bookings, releases and edits, availability equa
 test('a request at an outdated price is refused', async () => {
   calendar.priceCents -= 1;
 
-  await expect(bookAt(SLOT_START, { mode: 'request' })).rejects.toMatchObject({ code: 'price_changed' });
+  await expect(bookSlotAt(SLOT_START, { mode: 'request' })).rejects.toMatchObject({ code: 'price_changed' });
 });
 
 test('the provider gets a mail about a request', async () => {
-  await bookAt(SLOT_START, { mode: 'request' });
+  await bookSlotAt(SLOT_START, { mode: 'request' });
 
   expect(await listRecords('mailOutbox', { recipientId: provider.id })).toMatchObject([
     { subject: 'A request waits for your answer: Haircut' },

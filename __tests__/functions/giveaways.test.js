@@ -129,21 +129,21 @@ describe('a sweepstake', () => {
     sweepstake = await createSweepstake(venue);
   });
 
-  const enterAs = (user, hourCount = 0) =>
+  const enterSweepstakeAs = (user, hourCount = 0) =>
     runAction(user, 'enterSweepstake', sweepstake, { now: getTimeInHours(hourCount) });
   const runDraw = (contextOverrides) =>
     drawDueSweepstakes(buildContext({ now: getTimeInHours(2), ...contextOverrides }));
 
   test('refuses a late entry', async () => {
-    await expect(enterAs(guest, 1)).rejects.toMatchObject({ code: 'giveaway_not_open' });
+    await expect(enterSweepstakeAs(guest, 1)).rejects.toMatchObject({ code: 'giveaway_not_open' });
   });
 
   test('refuses its creator', async () => {
-    await expect(enterAs(venue.operator)).rejects.toMatchObject({ code: 'own_giveaway' });
+    await expect(enterSweepstakeAs(venue.operator)).rejects.toMatchObject({ code: 'own_giveaway' });
   });
 
   test('has fixed terms from the first entry', async () => {
-    await enterAs(guest);
+    await enterSweepstakeAs(guest);
 
     await expect(runAction(venue.operator, 'saveSweepstake', sweepstake)).rejects.toMatchObject({
       code: 'terms_fixed',
@@ -165,7 +165,7 @@ describe('a sweepstake', () => {
     ['last', (entryCount) => entryCount - 1],
   ])('can be won by its %s entry', async (_position, randomInt) => {
     const entrants = await Promise.all(range(3).map(() => createUser()));
-    await Promise.all(entrants.map((entrant) => enterAs(entrant)));
+    await Promise.all(entrants.map((entrant) => enterSweepstakeAs(entrant)));
 
     await runDraw({ randomInt });
 
@@ -175,7 +175,7 @@ describe('a sweepstake', () => {
   });
 
   test('gives a claim code that is redeemed once', async () => {
-    await enterAs(guest);
+    await enterSweepstakeAs(guest);
     await runDraw();
     const [{ claimCode }] = await listPrizes();
     const redeemPrize = () =>

@@ -24,15 +24,15 @@ beforeEach(async () => {
 const buyUnit = (paymentToken) => createOrder(buyer, [{ product, qty: 1 }], { paymentToken });
 const cancelOrder = (orderId, contextOverrides) =>
   runAction(buyer, 'cancelOrder', { orderId }, contextOverrides);
-const failOnce = (methodName) =>
+const injectMethodFailure = (methodName) =>
   jest.spyOn(orderPurchase, methodName).mockRejectedValueOnce(new Error('Injected failure'));
 
 // Each fault, with the number of units that end up sold.
 const FAULTS = [
   ['no reply before the charge', 0, () => buyUnit('timeoutBeforeCharge')],
   ['no reply after the charge', 1, () => buyUnit('timeoutAfterCharge')],
-  ['a crash while confirming', 1, () => failOnce('confirmPurchase') && buyUnit('approved')],
-  ['a crash while releasing', 0, () => failOnce('releaseInventory') && buyUnit('declined')],
+  ['a crash while confirming', 1, () => injectMethodFailure('confirmPurchase') && buyUnit('approved')],
+  ['a crash while releasing', 0, () => injectMethodFailure('releaseInventory') && buyUnit('declined')],
   [
     'a cancellation while the charge is unconfirmed',
     0,
@@ -69,7 +69,7 @@ const FAULTS = [
   ],
 ];
 
-async function reconcileAndSummarize() {
+async function getReconciledSummary() {
   await runPaymentJobs(11);
   await Promise.all(delayedCharges.map(buildContext().paymentGateway.createCharge));
   await runPaymentJobs(30);
@@ -97,7 +97,7 @@ test.each(FAULTS)(
   async (_name, soldCount, injectFault) => {
     await injectFault();
 
-    expect(await reconcileAndSummarize()).toEqual(buildExpectedSummary(soldCount));
+    expect(await getReconciledSummary()).toEqual(buildExpectedSummary(soldCount));
   },
 );
 
@@ -112,7 +112,7 @@ test('after a seeded sequence of faults and job runs, money and stock are conser
     }
   }
 
-  expect(await reconcileAndSummarize()).toEqual(
+  expect(await getReconciledSummary()).toEqual(
     buildExpectedSummary(sumBy(faults, ([, soldCount]) => soldCount)),
   );
 });

@@ -1,7 +1,7 @@
 import { syncEventTickets } from '../../functions/src/events/syncEventTickets.js';
 import { settleSuspensions } from '../../functions/src/moderation/settleSuspensions.js';
 import { createUser } from '../support/factories/account.js';
-import { bookSlot, getMorningInDays } from '../support/factories/bookings.js';
+import { bookSlot, getSlotStartInDays } from '../support/factories/bookings.js';
 import { buyTickets } from '../support/factories/events.js';
 import { createUsersOfEveryFeature } from '../support/factories/everyFeature.js';
 import { createOrder } from '../support/factories/market.js';
@@ -50,7 +50,7 @@ describe('before the job runs', () => {
   });
 
   test('a booking with the suspended provider is refused', async () => {
-    const checkout = bookSlot(scenario.customer, scenario.calendar, getMorningInDays(4));
+    const checkout = bookSlot(scenario.customer, scenario.calendar, getSlotStartInDays(4));
 
     await expect(checkout).rejects.toMatchObject({ code: 'user_unavailable' });
   });

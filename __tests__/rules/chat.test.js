@@ -22,7 +22,7 @@ beforeEach(async () => {
   [sender, recipient] = await Promise.all([createUser(), createUser()]);
 });
 
-function sendAs(user, { messageId = randomUUID(), ...overrides } = {}) {
+function sendMessageAs(user, { messageId = randomUUID(), ...overrides } = {}) {
   return writeDocumentAs(
     user,
     `messages/${messageId}`,
@@ -42,52 +42,52 @@ describe('an open conversation', () => {
   });
 
   test('a participant sends 1,000 emoji', async () => {
-    await assertSucceeds(sendAs(sender, { body: '👨‍👩‍👧‍👦'.repeat(1000) }));
+    await assertSucceeds(sendMessageAs(sender, { body: '👨‍👩‍👧‍👦'.repeat(1000) }));
   });
 
   test('a participant replies with only a photo', async () => {
     await assertSucceeds(
-      sendAs(sender, { body: '', photoUrl: `/servePhoto/${'a'.repeat(32)}`, replyToId: randomUUID() }),
+      sendMessageAs(sender, { body: '', photoUrl: `/servePhoto/${'a'.repeat(32)}`, replyToId: randomUUID() }),
     );
   });
 
   test('a stranger cannot send', async () => {
-    await assertFails(sendAs(await createUser()));
+    await assertFails(sendMessageAs(await createUser()));
   });
 
   test('nobody sends as another user', async () => {
-    await assertFails(sendAs(sender, { senderId: recipient.id }));
+    await assertFails(sendMessageAs(sender, { senderId: recipient.id }));
   });
 
   test('nobody messages someone who has blocked them', async () => {
     await blockUser(recipient, sender);
 
-    await assertFails(sendAs(sender));
+    await assertFails(sendMessageAs(sender));
   });
 
   test('the sender of 101 messages in five minutes cannot send another', async () => {
     await processMessages(101, getTimeInHours(0.05));
 
-    await assertFails(sendAs(sender));
+    await assertFails(sendMessageAs(sender));
   });
 
   test('the sender of 100 messages in five minutes can send another', async () => {
     await processMessages(100, getTimeInHours(0.05));
 
-    await assertSucceeds(sendAs(sender));
+    await assertSucceeds(sendMessageAs(sender));
   });
 
   test('a paused sender can send again after five minutes', async () => {
     await processMessages(101, getTimeInHours(-5 / 60));
 
-    await assertSucceeds(sendAs(sender));
+    await assertSucceeds(sendMessageAs(sender));
   });
 
   test('nobody edits a sent message', async () => {
     const messageId = randomUUID();
-    await sendAs(sender, { messageId });
+    await sendMessageAs(sender, { messageId });
 
-    await assertFails(sendAs(sender, { messageId, body: 'Edited' }));
+    await assertFails(sendMessageAs(sender, { messageId, body: 'Edited' }));
   });
 
   test.each([
@@ -97,7 +97,7 @@ describe('an open conversation', () => {
     ['a photo on another server', { photoUrl: 'https://example.com/pixel.png' }],
     ['an unlisted field', { isPinned: true }],
   ])('a message with %s is denied', async (_name, overrides) => {
-    await assertFails(sendAs(sender, overrides));
+    await assertFails(sendMessageAs(sender, overrides));
   });
 });
 
@@ -111,13 +111,13 @@ describe('a request', () => {
   });
 
   test('takes its first message', async () => {
-    await assertSucceeds(sendAs(sender, { messageId }));
+    await assertSucceeds(sendMessageAs(sender, { messageId }));
   });
 
   test('takes no second message', async () => {
-    await sendAs(sender, { messageId });
+    await sendMessageAs(sender, { messageId });
 
-    await assertFails(sendAs(sender));
+    await assertFails(sendMessageAs(sender));
   });
 });
 

@@ -11,6 +11,8 @@ import {
 } from '../support/app/interactions.js';
 import { launchApp } from '../support/app/launchApp.js';
 import { createAuthUser, createUser, createUserWithRole } from '../support/factories/account.js';
+import { buyTickets, createEvent } from '../support/factories/events.js';
+import { createOrder, createProduct } from '../support/factories/market.js';
 import { createImage } from '../support/factories/photos.js';
 import { createCheckIn, createPlace } from '../support/factories/places.js';
 import { readRecord, runAction } from '../support/server.js';
@@ -119,10 +121,49 @@ test('a suspended user can delete their account', async () => {
 
 test("the chosen theme is passed on to the system's dialogs", async () => {
   const { applyNativeTheme } = await launchApp({ user: await createUser() });
-  await selectTab('Profile');
-  await pressButton('Settings');
+  await openSettings();
 
   await pressControl('radio', 'Dark');
 
   expect(applyNativeTheme).toHaveBeenLastCalledWith('dark');
+});
+
+async function openSettings() {
+  await selectTab('Profile');
+  await pressButton('Settings');
+}
+
+test('after sign-out, the next user sees nothing of the first', async () => {
+  const user = await createUser();
+  await buyTickets(user, await createEvent(user));
+  await launchApp({ user });
+  await selectTab('Wallet');
+  await screen.findByText('Candombe Night');
+  await openSettings();
+  await pressButton('Sign out');
+  await pressButton('Sign out of this phone');
+
+  await signInWithCode((await createUser()).email);
+  await selectTab('Wallet');
+
+  expect(screen.queryByText('Candombe Night')).toBeNull();
+  expect(await screen.findByText('No tickets yet')).toBeOnTheScreen();
+});
+
+test('an account can be deleted once its blocking order is settled', async () => {
+  const user = await createUser();
+  await createOrder(user, [{ product: await createProduct(), qty: 1 }]);
+  await launchApp({ user });
+  await openSettings();
+  await pressButton('Delete account');
+
+  await pressButton('Order 1');
+  await pressButton('Cancel order');
+  await pressButton('Yes, cancel it');
+  await screen.findByText('Order cancelled.');
+  await pressButton('Back');
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+
+  expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
 });

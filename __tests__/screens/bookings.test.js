@@ -8,7 +8,7 @@ import {
 } from '../support/app/interactions.js';
 import { launchApp, restartApp } from '../support/app/launchApp.js';
 import { createUser } from '../support/factories/account.js';
-import { bookSlot, createCalendar, getMorningInDays } from '../support/factories/bookings.js';
+import { bookSlot, createCalendar, getSlotStartInDays } from '../support/factories/bookings.js';
 import { readRecord } from '../support/server.js';
 
 let provider;
@@ -27,7 +27,7 @@ async function openOwnBooking() {
 }
 
 test('a booking is readable after a restart without a network', async () => {
-  const bookingId = await bookSlot(customer, calendar, getMorningInDays(3));
+  const bookingId = await bookSlot(customer, calendar, getSlotStartInDays(3));
   await launchApp({ user: customer });
   await waitForStoredText(bookingId);
 
@@ -38,7 +38,7 @@ test('a booking is readable after a restart without a network', async () => {
 });
 
 test('cancelling a booking withdraws its reminder', async () => {
-  await bookSlot(customer, calendar, getMorningInDays(3));
+  await bookSlot(customer, calendar, getSlotStartInDays(3));
   const { reminders } = await launchApp({ user: customer });
   await waitFor(() =>
     expect(reminders.replaceAll).toHaveBeenLastCalledWith([expect.objectContaining({ title: 'Haircut' })]),
@@ -52,7 +52,7 @@ test('cancelling a booking withdraws its reminder', async () => {
 });
 
 test('a provider confirms a request in the agenda', async () => {
-  const bookingId = await bookSlot(customer, calendar, getMorningInDays(3), { mode: 'request' });
+  const bookingId = await bookSlot(customer, calendar, getSlotStartInDays(3), { mode: 'request' });
   await launchApp({ user: provider });
   await selectTab('Profile');
   await pressButton('Calendars');
@@ -78,7 +78,7 @@ test('a new daily calendar is listed with its nightly price', async () => {
 });
 
 test('tapping a reminder opens its booking', async () => {
-  await bookSlot(customer, calendar, getMorningInDays(3));
+  await bookSlot(customer, calendar, getSlotStartInDays(3));
   const { reminders } = await launchApp({ user: customer });
   await waitFor(() => expect(reminders.replaceAll).toHaveBeenLastCalledWith([expect.anything()]));
   const [[{ route }]] = reminders.replaceAll.mock.lastCall;

@@ -48,24 +48,34 @@ test('a guest leaves the screen 4 hours after checking in, without a write', asy
   expect(screen.getByText(/to show up here/)).toBeOnTheScreen();
 });
 
-test('the display rotates its ads for 10 minutes offline, and resumes by itself', async () => {
-  await createAd(venue.operator, displayId, { caption: 'First ad' });
-  await createAd(venue.operator, displayId, { caption: 'Second ad' });
-  await checkInGuest();
-  await screen.findByText('Lucía');
-  await setNetworkConnected(false);
-  await screen.findByText('Offline · reconnecting');
-  const [turnAd] = setIntervalSpy.mock.calls.findLast(([, intervalMs]) => intervalMs === 10_000);
-
-  const captions = Array.from({ length: 60 }, () => {
-    act(() => turnAd());
-    return screen.getByText(/ ad$/).props.children;
+describe('without a connection', () => {
+  beforeEach(async () => {
+    await createAd(venue.operator, displayId, { caption: 'First ad' });
+    await createAd(venue.operator, displayId, { caption: 'Second ad' });
+    await checkInGuest();
+    await screen.findByText('Lucía');
+    await setNetworkConnected(false);
+    await screen.findByText('Offline · reconnecting');
   });
-  await createChest(venue.operator, displayId);
-  await setNetworkConnected(true);
 
-  expect(captions.filter((caption) => caption === 'First ad')).toHaveLength(30);
-  expect(await screen.findByText('The treasure chest is open')).toBeOnTheScreen();
+  test('the display rotates its ads for 10 minutes', () => {
+    const [showNextAd] = setIntervalSpy.mock.calls.findLast(([, intervalMs]) => intervalMs === 10_000);
+
+    const captions = Array.from({ length: 60 }, () => {
+      act(() => showNextAd());
+      return screen.getByText(/ ad$/).props.children;
+    });
+
+    expect(captions.filter((caption) => caption === 'First ad')).toHaveLength(30);
+  });
+
+  test('the display resumes by itself when the connection returns', async () => {
+    await createChest(venue.operator, displayId);
+
+    await setNetworkConnected(true);
+
+    expect(await screen.findByText('The treasure chest is open')).toBeOnTheScreen();
+  });
 });
 
 test('the display has a closed chest drawn, and shows its winner', async () => {

@@ -1,34 +1,34 @@
 import { screen } from '@testing-library/react-native';
-import { openDoorWithTicket, showCodeToCamera } from '../support/app/door.js';
+import { openDoorWithTicket, scanQrCode } from '../support/app/door.js';
 import { fillField, pressButton, pressControl, selectTab } from '../support/app/interactions.js';
 import { launchApp } from '../support/app/launchApp.js';
-import { loseNextReply } from '../support/app/network.js';
+import { dropNextResponse } from '../support/app/network.js';
 import { createUser } from '../support/factories/account.js';
 import { createEvent } from '../support/factories/events.js';
 import { createPlace } from '../support/factories/places.js';
-import { listRecords } from '../support/server.js';
+import { listRecords, readRecord } from '../support/server.js';
 
-const findAdmit = () => screen.findByRole('heading', { name: 'Admit' });
+const findAdmitHeading = () => screen.findByRole('heading', { name: 'Admit' });
 
 test('five camera callbacks for one code make one request, and "Admit" stays', async () => {
   const ticket = await openDoorWithTicket();
   const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
-  await Promise.all([1, 2, 3, 4, 5].map(() => showCodeToCamera(ticket.code)));
+  await Promise.all([1, 2, 3, 4, 5].map(() => scanQrCode(ticket.code)));
 
-  expect(await findAdmit()).toBeOnTheScreen();
+  expect(await findAdmitHeading()).toBeOnTheScreen();
   expect(fetchSpy.mock.calls.filter(([, request]) => request?.body?.includes('scanTicket'))).toHaveLength(1);
 });
 
 test('a scan whose reply is lost is "Not checked", and its retry admits', async () => {
   const ticket = await openDoorWithTicket();
-  loseNextReply('scanTicket');
-  await showCodeToCamera(ticket.code);
+  dropNextResponse('scanTicket');
+  await scanQrCode(ticket.code);
   await screen.findByRole('heading', { name: 'Not checked' });
 
   await pressButton('Check again');
 
-  expect(await findAdmit()).toBeOnTheScreen();
+  expect(await findAdmitHeading()).toBeOnTheScreen();
 });
 
 test('with the camera denied, the door offers typed entry', async () => {
@@ -40,7 +40,7 @@ test('with the camera denied, the door offers typed entry', async () => {
   await fillField('Ticket code', ticket.code.toLowerCase());
   await pressButton('Check ticket');
 
-  expect(await findAdmit()).toBeOnTheScreen();
+  expect(await findAdmitHeading()).toBeOnTheScreen();
 });
 
 test('a guest can be admitted by name', async () => {
@@ -50,7 +50,7 @@ test('a guest can be admitted by name', async () => {
   await fillField('Search by name', 'pereira');
   await pressButton('Let in');
 
-  expect(await findAdmit()).toBeOnTheScreen();
+  expect(await findAdmitHeading()).toBeOnTheScreen();
 });
 
 test('a free ticket needs no payment provider', async () => {
@@ -67,7 +67,7 @@ test('a free ticket needs no payment provider', async () => {
   expect(await screen.findByRole('img', { name: 'Ticket QR code' })).toBeOnTheScreen();
 });
 
-test("the editor reads times in the place's zone, and the event can be published", async () => {
+test("the editor reads times in the place's zone", async () => {
   const [organiser, place] = await Promise.all([
     createUser(),
     createPlace({ location: { timeZone: 'Asia/Tokyo' } }),
@@ -81,10 +81,23 @@ test("the editor reads times in the place's zone, and the event can be published
   await fillField('Price (UYU)', '650');
 
   await pressButton('Save as draft');
-  await pressButton('Publish');
-  await screen.findByText('The event is published.');
+
+  await screen.findByText('Event saved.');
 
   expect(await listRecords('events', { placeId: place.id })).toMatchObject([
-    { published: true, startsAt: new Date('2099-05-01T20:00:00+09:00') },
+    { startsAt: new Date('2099-05-01T20:00:00+09:00') },
   ]);
+});
+
+test('an organiser publishes a draft', async () => {
+  const organiser = await createUser();
+  const { eventId } = await createEvent(organiser, { isDraft: true });
+  await launchApp({ user: organiser, link: `rambla://events/${eventId}` });
+  await pressButton('Event options');
+  await pressButton('Manage event');
+
+  await pressButton('Publish');
+
+  await screen.findByText('The event is published.');
+  expect(await readRecord(`events/${eventId}`)).toMatchObject({ published: true });
 });

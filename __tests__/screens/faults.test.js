@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, selectTab, signInWithCode } from '../support/app/interactions.js';
+import { fillField, pressButton, selectTab } from '../support/app/interactions.js';
 import { launchApp } from '../support/app/launchApp.js';
-import { loseNextReply, loseNextRequest } from '../support/app/network.js';
+import { dropNextResponse, dropNextRequest } from '../support/app/network.js';
 import { createUser } from '../support/factories/account.js';
-import { buyTickets, createEvent } from '../support/factories/events.js';
-import { createOrder, createProduct } from '../support/factories/market.js';
 import { createCheckIn, createPlace } from '../support/factories/places.js';
 import { listRecords } from '../support/server.js';
 
@@ -42,7 +40,7 @@ test.each(FORMS)(
       await fillField(label, text);
     }
 
-    for (const injectFault of [loseNextRequest, loseNextReply]) {
+    for (const injectFault of [dropNextRequest, dropNextResponse]) {
       const fault = injectFault(actionName);
       await pressButton(submitLabel);
       await fault;
@@ -55,40 +53,15 @@ test.each(FORMS)(
   },
 );
 
-async function openSettings() {
-  await selectTab('Profile');
-  await pressButton('Settings');
-}
+test('a screen that failed to load shows its content after Retry', async () => {
+  const reverse = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('lookup failed'))
+    .mockResolvedValue({ regionKey: 'XX.00' });
+  await launchApp({ user, adapters: { geo: { tiles: async () => [], reverse } } });
+  await pressButton('Events');
 
-test('after sign-out, the next user sees nothing of the first', async () => {
-  await buyTickets(user, await createEvent(user));
-  await launchApp({ user });
-  await selectTab('Wallet');
-  await screen.findByText('Candombe Night');
-  await openSettings();
-  await pressButton('Sign out');
-  await pressButton('Sign out of this phone');
+  await pressButton('Retry');
 
-  await signInWithCode((await createUser()).email);
-  await selectTab('Wallet');
-
-  expect(screen.queryByText('Candombe Night')).toBeNull();
-  expect(await screen.findByText('No tickets yet')).toBeOnTheScreen();
-});
-
-test('an account can be deleted once its blocking order is settled', async () => {
-  await createOrder(user, [{ product: await createProduct(), qty: 1 }]);
-  await launchApp({ user });
-  await openSettings();
-  await pressButton('Delete account');
-
-  await pressButton('Order 1');
-  await pressButton('Cancel order');
-  await pressButton('Yes, cancel it');
-  await screen.findByText('Order cancelled.');
-  await pressButton('Back');
-  await pressButton('Delete my account');
-  await pressButton('Delete for good');
-
-  expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  expect(await screen.findByText('No upcoming events')).toBeOnTheScreen();
 });

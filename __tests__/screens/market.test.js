@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl, selectTab } from '../support/app/interactions.js';
 import { launchApp, restartApp } from '../support/app/launchApp.js';
 import { openCartWith } from '../support/app/market.js';
-import { loseNextReply } from '../support/app/network.js';
+import { dropNextResponse } from '../support/app/network.js';
 import { createLocationFake } from '../support/app/testPlatform.js';
 import { createUser, createUserWithRole } from '../support/factories/account.js';
 import { createOpenDelivery } from '../support/factories/deliveries.js';
@@ -17,26 +17,26 @@ beforeEach(async () => {
   [user, product] = await Promise.all([createUser(), createProduct()]);
 });
 
-async function payWith(cardLabel) {
+async function payWithCard(cardLabel) {
   await pressButton('Pay UYU 160');
   await pressButton(cardLabel);
 }
 
 test('a declined payment can be paid with another card', async () => {
   await openCartWith(user, product);
-  await payWith('Decline');
+  await payWithCard('Decline');
   await screen.findByText(/Your payment was declined/);
 
-  await payWith('Approve');
+  await payWithCard('Approve');
 
   expect(await screen.findByText('0/1 received')).toBeOnTheScreen();
 });
 
 test('a payment whose reply is lost still opens its order, charged once', async () => {
   await openCartWith(user, product);
-  loseNextReply('createOrder');
+  dropNextResponse('createOrder');
 
-  await payWith('Approve');
+  await payWithCard('Approve');
 
   expect(await screen.findByText('0/1 received')).toBeOnTheScreen();
   expect(await listCharges(product.sellerId)).toHaveLength(1);
@@ -44,7 +44,7 @@ test('a payment whose reply is lost still opens its order, charged once', async 
 
 test('an unknown outcome is still confirming after a restart, and settles by itself', async () => {
   await openCartWith(user, product);
-  await payWith('Time out after charging');
+  await payWithCard('Time out after charging');
   await screen.findByText('Confirming your payment');
 
   await restartApp();
@@ -108,7 +108,7 @@ test('a courier takes a job from open to delivered', async () => {
 
 test('a payment that settles after the buyer has left the checkout empties the cart', async () => {
   await openCartWith(user, product);
-  await payWith('Time out after charging');
+  await payWithCard('Time out after charging');
   await screen.findByText('Confirming your payment');
   await pressButton('Back');
   await screen.findByRole('button', { name: 'View cart' });

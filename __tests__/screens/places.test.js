@@ -45,7 +45,7 @@ test('creating a place with a neighbour’s name offers that place', async () =>
   expect(await screen.findByRole('heading', { name: 'Terraza Sur' })).toBeOnTheScreen();
 });
 
-test('a failed address lookup still allows creating a place', async () => {
+test('a failed address lookup still offers to create a place', async () => {
   const geo = { tiles: async () => [], reverse: () => Promise.reject(new Error('lookup failed')) };
   await launchApp({ user, adapters: { geo } });
 

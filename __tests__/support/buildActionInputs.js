@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { buildProfileInput } from './factories/account.js';
-import { buildCalendarInput, getMorningInDays } from './factories/bookings.js';
+import { buildCalendarInput, getSlotStartInDays } from './factories/bookings.js';
 import { buildOrderInput, buildProductInput } from './factories/market.js';
 import { buildPlaceInput } from './factories/places.js';
-import { buildPaymentFields } from './payments.js';
+import { buildPaymentFields } from '../../dev/seed/support.js';
 
 /** Returns `getInput(actionName)`: well-formed input that names the records of createUsersOfEveryFeature. */
 export function buildActionInputs({
@@ -67,7 +67,7 @@ export function buildActionInputs({
     calendarId,
     bookingId: scenario.bookingId,
     date: '2099-01-01',
-    start: getMorningInDays(4),
+    start: getSlotStartInDays(4),
     eventId: event.eventId,
     staffIds: [],
     ticketId: ticket.id,
@@ -88,7 +88,7 @@ export function buildActionInputs({
     createOrder: buildOrderInput([{ product, qty: 1 }]),
     setReceivedQty: { lines: [{ productId: product.id, receivedQty: 1 }] },
     saveCalendar: buildCalendarInput({ calendarId }),
-    createBooking: { mode: 'payment', selection: { start: getMorningInDays(4) } },
+    createBooking: { mode: 'payment', selection: { start: getSlotStartInDays(4) } },
     saveEvent: event,
     buyTickets: { lines: [{ ticketTypeId: 'general', qty: 1 }] },
     scanTicket: { scanId: randomUUID(), target: { code: ticket.code } },

@@ -1,14 +1,9 @@
 import { sum } from 'es-toolkit/math/sum';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { randomUUID } from 'node:crypto';
 import { buildContext, listRecords } from './server.js';
 import { getTimeInHours } from './time.js';
 import { reconcilePayments } from '../../functions/src/payments/reconcilePayments.js';
 import { retryRefunds } from '../../functions/src/payments/refunds.js';
-
-export function buildPaymentFields(expectedTotalCents, overrides) {
-  return { requestId: randomUUID(), expectedTotalCents, paymentToken: 'approved', ...overrides };
-}
 
 /** Returns the fake gateway's successful charges that pay `payeeId`. */
 export async function listCharges(payeeId) {

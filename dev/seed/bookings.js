@@ -1,7 +1,7 @@
 import { addToLocalDate, getLocalDate, getZonedTime } from '@rambla/domain';
 import { range } from 'es-toolkit/math/range';
 import { randomUUID } from 'node:crypto';
-import { buildPayment, TIME_ZONE } from './support.js';
+import { buildPaymentFields, TIME_ZONE } from './support.js';
 
 const HAIRCUT = {
   kind: 'hourly',
@@ -58,7 +58,7 @@ export async function seedBookings(server, { users, places }) {
   for (const [handle, dayCount, clockTime, mode] of HAIRCUTS) {
     const selection = { start: getZonedTime(getDate(dayCount), clockTime, TIME_ZONE) };
     await server.runAction(users[handle], 'createBooking', {
-      ...buildPayment(HAIRCUT.priceCents),
+      ...buildPaymentFields(HAIRCUT.priceCents),
       calendarId: haircutId,
       mode,
       selection,
@@ -66,7 +66,7 @@ export async function seedBookings(server, { users, places }) {
   }
   const selection = { arrivalDate: getDate(7), departureDate: getDate(9) };
   await server.runAction(users.ana, 'createBooking', {
-    ...buildPayment(2 * ROOM.priceCents),
+    ...buildPaymentFields(2 * ROOM.priceCents),
     calendarId: roomId,
     mode: 'request',
     selection,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import waitFor from 'p-wait-for';
-import { backdateMinutes } from './support.js';
+import { buildPastTimeOverride } from './support.js';
+import { waitForMessageTrigger } from '../backend/triggers.js';
 
 // Sender, age in minutes, text, and whether it replies to the previous message.
 const GROUP_MESSAGES = {
@@ -38,7 +38,7 @@ async function sendMessages({ db }, users, conversationId, messages) {
   let previousId = null;
   for (const [senderHandle, ageMinutes, body, isReply] of messages) {
     const messageId = randomUUID();
-    const { now: sentAt } = backdateMinutes(ageMinutes);
+    const { now: sentAt } = buildPastTimeOverride(ageMinutes);
     const replyToId = isReply ? previousId : null;
     await db.doc(`messages/${messageId}`).create({
       conversationId,
@@ -49,9 +49,7 @@ async function sendMessages({ db }, users, conversationId, messages) {
       isDeleted: false,
       sentAt,
     });
-    await waitFor(async () => (await db.doc(`processedMessages/${messageId}`).get()).exists, {
-      timeout: 60_000,
-    });
+    await waitForMessageTrigger({ db }, messageId);
     previousId = messageId;
   }
 }

@@ -1,4 +1,4 @@
-import { backdateMinutes } from './support.js';
+import { buildPastTimeOverride } from './support.js';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -55,7 +55,7 @@ export async function seedCheckIns(server, { users, places }) {
         user,
         'createCheckIn',
         { placeId, isPrivate: false, position },
-        backdateMinutes(ageMinutes),
+        buildPastTimeOverride(ageMinutes),
       );
     }
   }

@@ -1,6 +1,5 @@
-import { DISPLAY_ID_PREFIX } from '@rambla/domain';
 import { randomUUID } from 'node:crypto';
-import { approveRole, TIME_ZONE, uploadSeedPhoto } from './support.js';
+import { approveRole, registerDisplay, TIME_ZONE, uploadSeedPhoto } from './support.js';
 import { getEveningInDays } from '../../src/utils/getEveningInDays.js';
 
 const AD_PHOTO_NAMES = ['ad-cafe-lua-merienda', 'ad-barberia-norte-haircut', 'ad-posada-del-rio-rooms'];
@@ -39,10 +38,8 @@ export async function seedAds(server, operator, displayId) {
 }
 
 async function seedDisplay(server, operator, place) {
-  const displayId = DISPLAY_ID_PREFIX + randomUUID();
-  const display = { id: displayId, claims: { displayId } };
-  await server.runAction(display, 'renewPairCode', {});
-  const pairCode = (await server.db.doc(`displays/${displayId}`).get()).get('pairCode');
+  const display = await registerDisplay(server);
+  const { id: displayId, pairCode } = display;
   await server.runAction(operator, 'pairDisplay', { placeId: place.id, pairCode, name: 'Counter TV' });
   await server.runAction(display, 'recordHeartbeat', {});
   await seedAds(server, operator, displayId);

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@rambla/domain';
 import { randomUUID } from 'node:crypto';
 import { createProduct } from './market.js';
-import { buildPayment, TIME_ZONE, uploadSeedPhoto } from './support.js';
+import { buildPaymentFields, TIME_ZONE, uploadSeedPhoto } from './support.js';
 import { getEveningInDays } from '../../src/utils/getEveningInDays.js';
 
 // A ticket type is its name, price in pesos and quantity. Each buyer gets tickets of the first.
@@ -100,7 +100,7 @@ export async function seedEvents(server, { users, places }) {
     for (const [handle, qty] of Object.entries(ticketCounts)) {
       const [{ ticketTypeId, priceCents }] = ticketTypes;
       await server.runAction(users[handle], 'buyTickets', {
-        ...buildPayment(priceCents * qty),
+        ...buildPaymentFields(priceCents * qty),
         eventId,
         lines: [{ ticketTypeId, qty }],
       });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { backdateMinutes } from './support.js';
+import { buildPastTimeOverride } from './support.js';
 
 const GROUP_AGE_MINUTES = 20 * 24 * 60;
 
@@ -65,7 +65,7 @@ export async function seedGroups(server, { users, places }) {
   for (const { handle, place = 'lua', parent, name, description, isPrivate, members, requesters } of GROUPS) {
     const [host, ...otherMembers] = listUsers(members);
     const runPastAction = (user, actionName, input) =>
-      server.runAction(user, actionName, input, backdateMinutes(GROUP_AGE_MINUTES));
+      server.runAction(user, actionName, input, buildPastTimeOverride(GROUP_AGE_MINUTES));
     const privacy = isPrivate ? 'private' : 'public';
     const { groupId } = await runPastAction(host, 'createGroup', {
       groupId: randomUUID(),

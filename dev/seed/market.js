@@ -1,6 +1,6 @@
 import { computeOrderTotals } from '@rambla/domain';
 import { randomUUID } from 'node:crypto';
-import { approveRole, backdateMinutes, buildPayment, uploadSeedPhoto } from './support.js';
+import { approveRole, buildPastTimeOverride, buildPaymentFields, uploadSeedPhoto } from './support.js';
 
 // By photo: title, seller, place, price in pesos and stock. The market lists the last one first.
 const PRODUCTS = {
@@ -69,16 +69,16 @@ async function createOrder(
   const { seller, placeId } = lines[0].product;
   const destination = { address, phone: '099000142', point: { lat: -34.9101, lng: -56.1905 } };
   const fulfilment = { delivery: address ? 'courier' : 'pickup', note: '', destination };
-  const payment = buildPayment(computeOrderTotals(lines, fulfilment.delivery).totalCents);
+  const payment = buildPaymentFields(computeOrderTotals(lines, fulfilment.delivery).totalCents);
   const { purchaseId: orderId } = await server.runAction(
     users[buyer],
     'createOrder',
     { ...payment, placeId, lines, fulfilment },
-    backdateMinutes(6),
+    buildPastTimeOverride(6),
   );
 
   if (!isNew) {
-    await server.runAction(seller, 'startPreparing', { orderId }, backdateMinutes(4));
+    await server.runAction(seller, 'startPreparing', { orderId }, buildPastTimeOverride(4));
   }
   if (receivedLineCount) {
     const receivedLines = lines

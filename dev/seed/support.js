@@ -1,11 +1,11 @@
-import { addMilliseconds, MINUTE_MS } from '@rambla/domain';
+import { addMilliseconds, DISPLAY_ID_PREFIX, MINUTE_MS } from '@rambla/domain';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 export const TIME_ZONE = 'America/Montevideo';
 
 /** Returns the context override that runs an action `minuteCount` minutes in the past. */
-export function backdateMinutes(minuteCount) {
+export function buildPastTimeOverride(minuteCount) {
   return { now: addMilliseconds(Date.now(), -minuteCount * MINUTE_MS) };
 }
 
@@ -19,13 +19,7 @@ export async function uploadSeedPhoto(server, user, photoName) {
   return photoUrl;
 }
 
-/** Awaits `createRecord(definition)` for all `definitions`, and returns the results by each one's `handle`. */
-export async function createByHandle(definitions, createRecord) {
-  const entries = definitions.map(async (definition) => [definition.handle, await createRecord(definition)]);
-  return Object.fromEntries(await Promise.all(entries));
-}
-
-export function buildPayment(expectedTotalCents) {
+export function buildPaymentFields(expectedTotalCents) {
   return { requestId: randomUUID(), expectedTotalCents, paymentToken: 'approved' };
 }
 
@@ -36,4 +30,12 @@ export async function approveRole(server, { admin, applicant, role, placeId = nu
     applicationId: `${applicant.id}_${placeId ?? role}`,
     isApproved: true,
   });
+}
+
+/** Returns a new unpaired display, as a caller of actions and rules, with the `pairCode` that it shows. */
+export async function registerDisplay(server) {
+  const displayId = DISPLAY_ID_PREFIX + randomUUID();
+  const display = { id: displayId, claims: { displayId } };
+  await server.runAction(display, 'renewPairCode', {});
+  return { ...display, pairCode: (await server.db.doc(`displays/${displayId}`).get()).get('pairCode') };
 }

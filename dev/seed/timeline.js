@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { backdateMinutes, uploadSeedPhoto } from './support.js';
+import { buildPastTimeOverride, uploadSeedPhoto } from './support.js';
 
 // Author, place, age in minutes, text, like count and photos.
 const POSTS = [
@@ -26,7 +26,7 @@ async function createPost(server, { author, place, ageMinutes, text, photoNames 
     author,
     'createPost',
     { postId, placeId: place.id, text, photoUrls },
-    backdateMinutes(ageMinutes),
+    buildPastTimeOverride(ageMinutes),
   );
   return postId;
 }

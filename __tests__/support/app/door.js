@@ -19,6 +19,6 @@ export async function openDoorWithTicket(adapters) {
   return ticket;
 }
 
-export async function showCodeToCamera(code) {
+export async function scanQrCode(code) {
   fireEvent(await screen.findByTestId('qrScanner'), 'code', code);
 }

@@ -68,10 +68,10 @@ export async function launchApp({ user, link = null, isOffline = false, adapters
 }
 
 /** Ends the running app and launches it on another phone, as `user`. */
-export async function switchUser(user, launchOptions) {
+export async function switchUser(user) {
   await stopApp();
   await AsyncStorage.clear();
-  return launchApp({ user, ...launchOptions });
+  return launchApp({ user });
 }
 
 export async function restartApp(launchOptions) {

@@ -20,11 +20,11 @@ function interceptNextRequest(actionName, beforeFailure) {
 }
 
 /** Cuts the network before the next request for `actionName` reaches the server. */
-export function loseNextRequest(actionName) {
+export function dropNextRequest(actionName) {
   return interceptNextRequest(actionName);
 }
 
 /** Lets the server process the next request for `actionName`, and cuts the network before its reply. */
-export function loseNextReply(actionName) {
+export function dropNextResponse(actionName) {
   return interceptNextRequest(actionName, sendRequest);
 }

@@ -24,16 +24,16 @@ export async function choosePhotos(page, name, photoNames) {
   await fileChooser.setFiles(photoNames.map((photoName) => `dev/seed/photos/${photoName}.jpg`));
 }
 
-/** Opens the preview at `path` and signs in as the seeded test account `displayName`. */
-export async function signInAsTestAccount(page, displayName, path = '/') {
-  await page.goto(path);
+/** Opens the preview and signs in as the seeded test account `displayName`. */
+export async function signInAsTestAccount(page, displayName) {
+  await page.goto('/');
   await pressButton(page, 'Continue with Google');
   await page.getByRole('button', { name: displayName }).click();
 }
 
-/** Opens the preview at `path` and signs in as `user`, from the factories, with an e-mailed code. */
-export async function signInWithCode(page, { email }, path = '/') {
-  await page.goto(path);
+/** Opens the preview and signs in as `user`, from the factories, with an e-mailed code. */
+export async function signInWithCode(page, { email }) {
+  await page.goto('/');
   await fillField(page, 'E-mail', email);
   await pressButton(page, 'Send me a code');
   await expectText(page, 'Check your inbox');

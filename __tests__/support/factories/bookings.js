@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit/math/range';
 import { randomUUID } from 'node:crypto';
-import { buildPaymentFields } from '../payments.js';
+import { buildPaymentFields } from '../../../dev/seed/support.js';
 import { readRecord, runAction } from '../server.js';
 import { createUser } from './account.js';
 import { createPlace } from './places.js';
@@ -71,6 +71,6 @@ export function bookStay(customer, calendar, [arrivalDate, departureDate], optio
 }
 
 /** Returns 10:00 UTC on the day `dayCount` days from now. */
-export function getMorningInDays(dayCount) {
+export function getSlotStartInDays(dayCount) {
   return new Date(Date.now() + dayCount * 86_400_000).setUTCHours(10, 0, 0, 0);
 }

@@ -1,7 +1,6 @@
-import { DISPLAY_ID_PREFIX } from '@rambla/domain';
 import { randomUUID } from 'node:crypto';
-import { approveRole } from '../../../dev/seed/support.js';
-import { readRecord, runAction, server } from '../server.js';
+import { approveRole, registerDisplay } from '../../../dev/seed/support.js';
+import { runAction, server } from '../server.js';
 import { getTimeInHours } from '../time.js';
 import { createUser, createUserWithRole } from './account.js';
 import { uploadPhoto } from './photos.js';
@@ -20,12 +19,8 @@ export async function createVenue() {
   return { operator, place };
 }
 
-/** Returns an unpaired display, as a caller of actions and rules, with the `pairCode` that it shows. */
-export async function createDisplay() {
-  const displayId = DISPLAY_ID_PREFIX + randomUUID();
-  const display = { id: displayId, claims: { displayId } };
-  await runAction(display, 'renewPairCode', {});
-  return { ...display, pairCode: (await readRecord(`displays/${displayId}`)).pairCode };
+export function createDisplay() {
+  return registerDisplay(server);
 }
 
 export function pairDisplay({ operator, place }, pairCode, contextOverrides) {

@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { buildPaymentFields } from '../payments.js';
+import { buildPaymentFields } from '../../../dev/seed/support.js';
 import { listRecords, runAction } from '../server.js';
 import { getTimeInHours } from '../time.js';
 import { createPlace } from './places.js';
 
-/** Creates an event with one ticket type, and returns the input that saved it. */
-export async function createEvent(
-  organiser,
-  { place: existingPlace, isDraft = false, quantity = 100, priceCents = 65_000, ...inputOverrides } = {},
-) {
-  const place = existingPlace ?? (await createPlace({ creator: organiser }));
-  const input = {
+export function buildEventInput(place, { quantity = 100, priceCents = 65_000, ...overrides }) {
+  return {
     eventId: randomUUID(),
     placeId: place.id,
     title: 'Candombe Night',
@@ -20,8 +15,13 @@ export async function createEvent(
     endsAt: Number(getTimeInHours(52)),
     ticketTypes: [{ ticketTypeId: 'general', name: 'General', priceCents, quantity }],
     attractions: [],
-    ...inputOverrides,
+    ...overrides,
   };
+}
+
+/** Creates an event with one ticket type, and returns the input that saved it. */
+export async function createEvent(organiser, { place, isDraft = false, ...inputOverrides } = {}) {
+  const input = buildEventInput(place ?? (await createPlace({ creator: organiser })), inputOverrides);
   await runAction(organiser, 'saveEvent', input);
   if (!isDraft) {
     await runAction(organiser, 'publishEvent', input);

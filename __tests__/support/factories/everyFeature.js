@@ -4,7 +4,7 @@ import { recomputeHeatScores } from '../../../functions/src/heat/recomputeHeatSc
 import { buildContext, readRecord, runAction, server } from '../server.js';
 import { getTimeInHours } from '../time.js';
 import { buildProfileInput, createUser, createUserWithRole } from './account.js';
-import { bookSlot, createCalendar, getMorningInDays } from './bookings.js';
+import { bookSlot, createCalendar, getSlotStartInDays } from './bookings.js';
 import { createAd, createChest, createPairedDisplay, createSweepstake } from './displays.js';
 import { buyTickets, createEvent } from './events.js';
 import { buildCourierFulfilment, createOrder, createProduct } from './market.js';
@@ -49,7 +49,7 @@ async function createPurchases({ owner, customer, place }) {
     place,
     openHours: range(7).map((weekday) => ({ weekday, start: '07:00', end: '15:00' })),
   });
-  const bookingId = await bookSlot(customer, calendar, getMorningInDays(3));
+  const bookingId = await bookSlot(customer, calendar, getSlotStartInDays(3));
   const event = await createEvent(owner, { place, photoUrl: await uploadPhoto(owner) });
   const [ticket, refundedTicket] = await buyTickets(customer, event, 2);
   await runAction(owner, 'refundTicket', { ticketId: refundedTicket.id });

@@ -1,5 +1,5 @@
 import { createUser, createUserWithRole } from './account.js';
-import { bookSlot, getMorningInDays } from './bookings.js';
+import { bookSlot, getSlotStartInDays } from './bookings.js';
 import { createSweepstake } from './displays.js';
 import { createUsersOfEveryFeature } from './everyFeature.js';
 import { buildCourierFulfilment, createOrder } from './market.js';
@@ -30,7 +30,7 @@ async function createRequests({ customer, courier, place, group, calendar }) {
   await createCheckIn(courier, place);
   await setGameEnabled(courier, true);
   await runAction(courier, 'joinGroup', { groupId: group.id });
-  await bookSlot(courier, calendar, getMorningInDays(4), { mode: 'request' });
+  await bookSlot(courier, calendar, getSlotStartInDays(4), { mode: 'request' });
   const { conversationId } = await runAction(courier, 'openConversation', { otherUserId: customer.id });
   await sendMessage(courier, conversationId);
 }

@@ -4,7 +4,7 @@ import { buildProfileInput, createAuthUser } from '../factories/account.js';
 import { runAction, server } from '../server.js';
 
 /** Creates a new user with the name and photo of a seeded person, for a flow that must not change the seed. */
-export async function createSeedLookalike(handle) {
+export async function createUserFromSeedProfile(handle) {
   const { displayName, photoName } = PEOPLE.find((person) => person.handle === handle);
   const user = await createAuthUser();
   await runAction(

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '@rambla/domain';
 import waitFor from 'p-wait-for';
-import { LOOPBACK_HOST, PORTS } from '../../dev/settings.js';
+import { LOOPBACK_HOST, PORTS } from '../settings.js';
 
 /** Awaits `operation()` while the emulator's hub holds back Firestore triggers. */
 export async function runWithoutTriggers(operation) {
@@ -14,5 +15,7 @@ export async function runWithoutTriggers(operation) {
 }
 
 export function waitForMessageTrigger({ db }, messageId) {
-  return waitFor(async () => (await db.doc(`processedMessages/${messageId}`).get()).exists);
+  return waitFor(async () => (await db.doc(`processedMessages/${messageId}`).get()).exists, {
+    timeout: MINUTE_MS,
+  });
 }
