@@ -19,8 +19,8 @@ export async function uploadSeedPhoto(server, user, photoName) {
   return photoUrl;
 }
 
-export function buildPaymentFields(expectedTotalCents) {
-  return { requestId: randomUUID(), expectedTotalCents, paymentToken: 'approved' };
+export function buildPaymentFields(expectedTotalCents, overrides) {
+  return { requestId: randomUUID(), expectedTotalCents, paymentToken: 'approved', ...overrides };
 }
 
 /** Makes `applicant` a courier, or an operator of `placeId`, through an application that `admin` approves. */
