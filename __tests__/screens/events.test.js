@@ -1,12 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { syncEventTickets } from '../../functions/src/events/syncEventTickets.js';
 import { openDoorWithTicket, scanQrCode } from '../support/app/door.js';
 import { fillField, pressButton, pressControl, selectTab } from '../support/app/interactions.js';
 import { launchApp } from '../support/app/launchApp.js';
 import { dropNextResponse } from '../support/app/network.js';
 import { createUser } from '../support/factories/account.js';
-import { createEvent } from '../support/factories/events.js';
+import { buyTickets, createEvent } from '../support/factories/events.js';
 import { createPlace } from '../support/factories/places.js';
-import { listRecords, readRecord } from '../support/server.js';
+import { buildContext, listRecords, readRecord, runAction } from '../support/server.js';
 
 const findAdmitHeading = () => screen.findByRole('heading', { name: 'Admit' });
 
@@ -100,4 +101,60 @@ test('an organiser publishes a draft', async () => {
 
   await screen.findByText('The event is published.');
   expect(await readRecord(`events/${eventId}`)).toMatchObject({ published: true });
+});
+
+describe('with the first of two tickets refunded', () => {
+  let organiser;
+  let event;
+
+  beforeEach(async () => {
+    organiser = await createUser();
+    event = await createEvent(organiser);
+    const buyer = await createUser();
+    const [firstTicket] = await buyTickets(buyer, event, 2);
+    await runAction(organiser, 'refundTicket', { ticketId: firstTicket.id });
+    await launchApp({ user: buyer });
+    await selectTab('Wallet');
+  });
+
+  test('"Show QR" opens the valid one', async () => {
+    await pressButton('Show QR');
+
+    expect(await screen.findByText('Valid')).toBeOnTheScreen();
+  });
+
+  test('the wallet follows an edit of the event', async () => {
+    await runAction(organiser, 'saveEvent', { ...event, title: 'Drum Night' });
+    await syncEventTickets(buildContext());
+
+    expect(await screen.findByText('Drum Night')).toBeOnTheScreen();
+  });
+});
+
+describe('editing an event with a sold ticket', () => {
+  let event;
+
+  beforeEach(async () => {
+    const organiser = await createUser();
+    const period = { startsAt: Date.parse('2099-05-01T20:00Z'), endsAt: Date.parse('2099-05-01T23:00Z') };
+    event = await createEvent(organiser, { ...period, attractions: [{ ...period, name: 'DJ Marea' }] });
+    await buyTickets(await createUser(), event);
+    await launchApp({ user: organiser, link: `rambla://events/${event.eventId}` });
+    await pressButton('Event options');
+    await pressButton('Manage event');
+    await pressButton('Edit event');
+  });
+
+  test('its ticket type cannot be removed', async () => {
+    expect(await screen.findByRole('button', { name: 'Remove ticket type 1' })).toBeDisabled();
+  });
+
+  test('a new start date moves its end and attractions', async () => {
+    fireEvent.changeText((await screen.findAllByLabelText('Starts, date'))[0], '2099-05-08');
+    await pressButton('Save event');
+
+    await screen.findByText('Event saved.');
+    const period = { startsAt: new Date('2099-05-08T20:00Z'), endsAt: new Date('2099-05-08T23:00Z') };
+    expect(await readRecord(`events/${event.eventId}`)).toMatchObject({ ...period, attractions: [period] });
+  });
 });

@@ -21,11 +21,11 @@ import { Text } from '../ui/Text.js';
 
 /** Returns each event of `tickets` once, with the number of its tickets that are not refunded. */
 function listTicketEvents(tickets) {
-  return Object.entries(groupBy(tickets, ({ eventId }) => eventId)).map(([id, eventTickets]) => ({
-    ...eventTickets[0].event,
-    id,
-    ticketCount: eventTickets.filter(({ status }) => status !== 'refunded').length,
-  }));
+  return Object.entries(groupBy(tickets, ({ eventId }) => eventId)).map(([id, eventTickets]) => {
+    // A refunded ticket's copy of the event no longer follows edits.
+    const heldTickets = eventTickets.filter(({ status }) => status !== 'refunded');
+    return { ...(heldTickets[0] ?? eventTickets[0]).event, id, ticketCount: heldTickets.length };
+  });
 }
 
 function describeEvent({ startsAt, timeZone, ticketCount }) {

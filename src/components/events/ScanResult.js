@@ -72,7 +72,7 @@ export function ScanResult({ scan: { result, ticket, error }, timeZone }) {
         <UserCard
           userId={ticket.holderId}
           caption={`${ticket.ticketTypeName} ticket`}
-          badge={result !== 'admit' && <TicketBadge ticket={ticket} />}
+          badge={result === 'already_used' && <TicketBadge ticket={ticket} />}
         />
       )}
     </ScrollContent>

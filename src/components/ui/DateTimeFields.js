@@ -5,13 +5,19 @@ import { FieldPair } from './FieldPair.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
 import { getForeignZoneName, TIME_FORMAT } from '../../utils/formatTime.js';
 
-/** The field `name` of a form, in epoch milliseconds, edited as a date and a time in `timeZone`. */
-export function DateTimeField({ control, name, label, timeZone }) {
+/** The field `name` of a form, in epoch milliseconds, edited as a date and a time in `timeZone`. `onShift` gets each change in milliseconds. */
+export function DateTimeField({ control, name, label, timeZone, onShift }) {
   const { DateTimeInput } = usePlatform();
   const { field, fieldState } = useController({ control, name });
   const { value, onChange } = field;
   const localDate = getLocalDate(value, timeZone);
   const clockTime = formatInTimeZone(value, timeZone, TIME_FORMAT);
+
+  function changeTime(nextDate, nextClockTime) {
+    const nextValue = getZonedTime(nextDate, nextClockTime, timeZone);
+    onShift?.(nextValue - value);
+    onChange(nextValue);
+  }
 
   return (
     <Field label={label} detail={getForeignZoneName(value, timeZone)} error={fieldState.error}>
@@ -20,13 +26,13 @@ export function DateTimeField({ control, name, label, timeZone }) {
           mode="date"
           label={`${label}, date`}
           value={localDate}
-          onChange={(date) => onChange(getZonedTime(date, clockTime, timeZone))}
+          onChange={(date) => changeTime(date, clockTime)}
         />
         <DateTimeInput
           mode="time"
           label={`${label}, time`}
           value={clockTime}
-          onChange={(time) => onChange(getZonedTime(localDate, time, timeZone))}
+          onChange={(time) => changeTime(localDate, time)}
         />
       </FieldPair>
     </Field>

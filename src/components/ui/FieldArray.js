@@ -6,13 +6,21 @@ import { Column, Row } from './Stack.js';
 import { Text } from './Text.js';
 
 /** The array `name` of a form, as one card for each entry. `renderFields(path)` draws the fields below that path. */
-export function FieldArray({ control, name, entryLabel, maxCount, createEntry, renderFields }) {
+export function FieldArray({
+  control,
+  name,
+  entryLabel,
+  maxCount,
+  createEntry,
+  renderFields,
+  isEntryRequired,
+}) {
   const { fields, append, remove } = useFieldArray({ control, name });
 
   return (
     <Column gap="md">
-      {fields.map(({ id }, index) => (
-        <Card key={id}>
+      {fields.map((entry, index) => (
+        <Card key={entry.id}>
           <Row justify="space-between">
             <Text variant="subtitle">
               {entryLabel} {index + 1}
@@ -21,6 +29,7 @@ export function FieldArray({ control, name, entryLabel, maxCount, createEntry, r
               icon="trash-outline"
               label={`Remove ${entryLabel.toLowerCase()} ${index + 1}`}
               variant="plain"
+              isDisabled={isEntryRequired?.(entry)}
               onPress={() => remove(index)}
             />
           </Row>

@@ -59,9 +59,25 @@ export function EventFormScreen({ navigation, route }) {
     return { name: '', startsAt, endsAt: startsAt + HOUR_MS };
   }
 
+  /** A start that moves takes its end along; the event's own also takes the attractions. */
+  function shiftPeriod(prefix, shiftMs) {
+    const attractionPaths = form
+      .getValues('attractions')
+      .flatMap((_attraction, index) => [`attractions.${index}.startsAt`, `attractions.${index}.endsAt`]);
+    for (const path of [`${prefix}endsAt`, ...(prefix === '' ? attractionPaths : [])]) {
+      form.setValue(path, form.getValues(path) + shiftMs);
+    }
+  }
+
   const renderPeriodFields = (prefix) => (
     <>
-      <DateTimeField control={control} name={`${prefix}startsAt`} label="Starts" timeZone={timeZone} />
+      <DateTimeField
+        control={control}
+        name={`${prefix}startsAt`}
+        label="Starts"
+        onShift={(shiftMs) => shiftPeriod(prefix, shiftMs)}
+        timeZone={timeZone}
+      />
       <DateTimeField control={control} name={`${prefix}endsAt`} label="Ends" timeZone={timeZone} />
     </>
   );
@@ -125,6 +141,7 @@ export function EventFormScreen({ navigation, route }) {
         entryLabel="Ticket type"
         maxCount={MAX_TICKET_TYPE_COUNT}
         createEntry={createTicketType}
+        isEntryRequired={({ sold }) => sold > 0}
         renderFields={renderTicketType}
       />
       <FieldArray
