@@ -3,7 +3,7 @@ import { createUser, createUserWithRole } from '../support/factories/account.js'
 import { createOpenDelivery } from '../support/factories/deliveries.js';
 import { blockUser } from '../support/factories/social.js';
 import { getNetChargedCents } from '../support/payments.js';
-import { buildContext, countOutcomes, readRecord, runAction } from '../support/server.js';
+import { buildContext, countOutcomes, listRecords, readRecord, runAction } from '../support/server.js';
 import { getTimeInHours } from '../support/time.js';
 
 let seller;
@@ -99,6 +99,16 @@ describe('after pickup', () => {
     await runStep(seller, 'reopenDelivery');
 
     expect(await readDelivery()).toMatchObject({ status: 'open' });
+  });
+
+  test("a reopened job stays in its first courier's history", async () => {
+    await runStep(courier, 'failDelivery', { reason: 'nobody_home' });
+
+    await runStep(seller, 'reopenDelivery');
+
+    expect(await listRecords('deliveries', { courierId: courier.id })).toMatchObject([
+      { orderId, status: 'failed' },
+    ]);
   });
 
   test('the refund of a failed job includes the fee', async () => {

@@ -94,6 +94,12 @@ describe('a removed member', () => {
     await runHostAction('removeMember', group, user);
   });
 
+  test('is told', async () => {
+    expect(await listRecords(`users/${user.id}/notifications`)).toMatchObject([
+      { type: 'group_member_removed' },
+    ]);
+  });
+
   test('cannot rejoin, also after leaving', async () => {
     await leaveGroup(user, group);
 

@@ -36,6 +36,11 @@ export const NOTIFICATION_TYPES = {
     text: `You are now a member of ${groupName}.`,
     route: ['Chat', { conversationId: groupId }],
   }),
+  group_member_removed: ({ groupName, groupId }) => ({
+    icon: 'person-remove-outline',
+    text: `The host removed you from ${groupName}.`,
+    route: ['Group', { groupId }],
+  }),
   group_handed_over: ({ groupName, groupId }) => ({
     icon: 'key-outline',
     text: `You are now the host of ${groupName}.`,

@@ -2,6 +2,7 @@
 export const NOTIFICATION_CATEGORIES = {
   group_join_requested: 'social',
   group_join_approved: 'social',
+  group_member_removed: 'social',
   group_handed_over: 'social',
   chat_request_accepted: 'social',
   match_made: 'social',

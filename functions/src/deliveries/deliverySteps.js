@@ -5,7 +5,7 @@ import { assertOwner } from '../core/assertOwner.js';
 import { getDocuments, getRequiredDocument, getRequiredDocuments } from '../core/documents.js';
 import { enforceRateLimit } from '../core/rateLimits.js';
 import { addOrderNotification, writeDeliveryState, writeOrder } from '../market/orderWrites.js';
-import { getHandoverRef, getOrderRef } from '../market/references.js';
+import { getDeliveryRef, getHandoverRef, getOrderRef } from '../market/references.js';
 import { getPaymentRef } from '../payments/references.js';
 
 const HANDOVER_ATTEMPT_LIMIT = { maxCount: 5, windowMs: HOUR_MS };
@@ -84,7 +84,11 @@ export function reopenDelivery(context, { orderId }) {
   return runDeliveryStep(
     context,
     { orderId, callerField: 'sellerId', expectedStatus: 'failed' },
-    (transaction) => {
+    async (transaction) => {
+      const deliveryRef = getDeliveryRef(context.db, orderId);
+      // A copy keeps the failed attempt in its courier's history.
+      const { id, ...failedAttempt } = await getRequiredDocument(transaction, deliveryRef);
+      transaction.create(deliveryRef.parent.doc(), failedAttempt);
       writeDeliveryState(context, transaction, orderId, { status: 'open', courierId: null });
     },
   );

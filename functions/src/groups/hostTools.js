@@ -36,6 +36,11 @@ export function declineMember(context, input) {
 export function removeMember(context, input) {
   return changeMembership(context, input, 'member', (transaction, group) => {
     writeMembership(context, transaction, { group, userId: input.memberId, state: 'removed' });
+    addGroupNotification(context, transaction, {
+      group,
+      recipientId: input.memberId,
+      type: 'group_member_removed',
+    });
   });
 }
 

@@ -44,7 +44,8 @@ export function cancelOrder(context, { orderId }) {
 }
 
 export function startPreparing(context, { orderId }) {
-  return changeOrder(context, orderId, async (transaction, { order }) => {
+  return context.db.runTransaction(async (transaction) => {
+    const order = await getRequiredDocument(transaction, getOrderRef(context.db, orderId));
     assertSellerCanChange(context.userId, order);
     if (order.preparingAt) {
       return;

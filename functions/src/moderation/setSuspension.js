@@ -6,7 +6,7 @@ import { getRequiredDocument } from '../core/documents.js';
 import { syncPlayer } from '../matching/players.js';
 import { getPlayerRef } from '../matching/references.js';
 
-/** Suspends or reinstates an account. The rules and every action refuse a suspended one. */
+/** Suspends or reinstates an account. The rules and every action but deleteAccount refuse a suspended one. */
 export async function setSuspension(context, { otherUserId, isSuspended }) {
   const userRef = getUserRef(context.db, otherUserId);
 
