@@ -1,4 +1,6 @@
 import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import { createContext } from '../../functions/src/core/createContext.js';
 import { executeAction } from '../../functions/src/core/executeAction.js';
 import { CALLABLES } from '../../functions/src/registry.js';
@@ -11,7 +13,8 @@ const ACTIONS = Object.assign({}, ...Object.values(CALLABLES).map(({ actions }) 
 /** Runs the real actions in this process against the emulated project `projectId`: for seed, tests and benchmarks. */
 export function createLocalServer(projectId, dependencyOverrides) {
   applyEmulatorEnvironment();
-  const app = initializeApp({ projectId }, projectId);
+  // Without keep-alive: the Auth emulator closes idle connections, and a request on such a one fails with EPIPE.
+  const app = initializeApp({ projectId, httpAgent: new Agent({ keepAlive: false }) }, randomUUID());
   const buildContext = (overrides) => ({
     ...createContext(app, createDevDependencies),
     ...dependencyOverrides,
