@@ -88,3 +88,15 @@ test('tapping a reminder opens its booking', async () => {
 
   expect(await screen.findByRole('button', { name: 'Cancel booking' })).toBeOnTheScreen();
 });
+
+test('a departure before the shortest stay cannot be chosen', async () => {
+  const room = await createCalendar({ kind: 'daily', title: 'River view room', minNights: 2 });
+  await launchApp({ user: customer, link: `rambla://places/${room.placeId}` });
+  await selectTab('Calendars');
+  await pressButton('River view room');
+  await pressButton('Next month');
+
+  await pressButton(/day 16 /);
+
+  expect(await screen.findByRole('button', { name: /day 17 / })).toBeDisabled();
+});

@@ -31,7 +31,7 @@ export const ERROR_MESSAGES = {
 
   // account
   below_minimum_age: ({ minAgeYears }) =>
-    `You must be at least ${minAgeYears} to use Rambla. Check your birth year.`,
+    `You must be at least ${minAgeYears} to use Rambla. Check your birth year, and confirm your age if we ask.`,
   deletion_blocked: () =>
     'An order, booking, event or prize of yours is still open. Try again once it is settled.',
   profile_exists: () => 'You already have a profile.',

@@ -8,6 +8,9 @@ const SAMPLE_STEP_PIXELS = 2;
 
 /** Runs in the page. Returns the `{ text, color, bounds }` of each uncovered line of enabled, meaningful text. */
 function listVisibleTextLines() {
+  // A map's pins can be panned under the shadow of any card.
+  const EXEMPT_ELEMENTS = '[aria-disabled=true], [aria-hidden=true], .leaflet-container';
+
   // Hit testing skips the elements that ignore the pointer.
   const style = document.head.appendChild(document.createElement('style'));
   style.textContent = '[dir=auto], [role=alert] { pointer-events: auto !important; }';
@@ -16,7 +19,7 @@ function listVisibleTextLines() {
   const walker = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const { data: text, parentElement: element } = walker.currentNode;
-    if (!/[\p{L}\p{N}]/u.test(text) || element.closest('[aria-disabled=true], [aria-hidden=true]')) {
+    if (!/[\p{L}\p{N}]/u.test(text) || element.closest(EXEMPT_ELEMENTS)) {
       continue;
     }
     const textRange = document.createRange();

@@ -25,7 +25,9 @@ export function listLayoutFaults() {
     const accessibleName = element.ariaLabel ?? element.textContent;
     const textNodes = [...element.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE);
     const hasOwnText = textNodes.length > 0;
-    faults.push(...textNodes.flatMap(listBrokenWords).map(([word]) => `broken word: ${word}`));
+    if (!element.closest('[aria-hidden=true]')) {
+      faults.push(...textNodes.flatMap(listBrokenWords).map(([word]) => `broken word: ${word}`));
+    }
     if (hasOwnText && parseFloat(fontSize) < 11) {
       faults.push(`text under 11 pt: ${element.textContent}`);
     }

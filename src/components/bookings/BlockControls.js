@@ -1,4 +1,4 @@
-import { hasOverlapWithAny, listSlots } from '@rambla/domain';
+import { hasOverlapWithAny, listSlots, MINUTE_MS } from '@rambla/domain';
 import { useMemo } from 'react';
 import { SlotGrid } from './SlotGrid.js';
 import {
@@ -6,6 +6,7 @@ import {
   useSetSlotBlocked,
   useTakenIntervals,
 } from '../../hooks/bookings/useCalendars.js';
+import { useNow } from '../../hooks/useNow.js';
 import { IconText } from '../ui/IconText.js';
 import { SectionHeader } from '../ui/SectionHeader.js';
 import { SwitchRow } from '../ui/SwitchRow.js';
@@ -34,14 +35,15 @@ export function BlockControls({ calendar, date }) {
 function SlotBlocks({ calendar, date }) {
   const { data: takenIntervals = [] } = useTakenIntervals(calendar.id, [date]);
   const setSlotBlocked = useSetSlotBlocked();
+  const now = useNow(MINUTE_MS);
   const slots = useMemo(() => listSlots(calendar, date), [calendar, date]).map((slot) => {
     const isBlocked = hasOverlapWithAny(slot, calendar.blockedSlots);
-    const isTaken = hasOverlapWithAny(slot, takenIntervals);
+    const isUnavailable = slot.start <= now || hasOverlapWithAny(slot, takenIntervals);
     return {
       ...slot,
       isBlocked,
-      isOpen: !isBlocked && !isTaken,
-      isDisabled: isTaken,
+      isOpen: !isBlocked && !isUnavailable,
+      isDisabled: isUnavailable,
       label: `${isBlocked ? 'Unblock' : 'Block'} ${slot.clockTime}`,
     };
   });

@@ -58,6 +58,9 @@ export function StayPicker({ calendar, checkout, now }) {
     );
   }
   const isNextDeparture = (date) => !departureDate && canLeaveOn(date);
+  const isChoosingDeparture = arrivalDate && !departureDate;
+  const isStayTooShort = (date) =>
+    isChoosingDeparture && date > arrivalDate && date < addToLocalDate(arrivalDate, calendar.minNights);
 
   function selectDate(date) {
     if (isNextDeparture(date)) {
@@ -74,7 +77,7 @@ export function StayPicker({ calendar, checkout, now }) {
     departureDate && (checkout.status !== 'idle' || canLeaveOn(departureDate))
       ? buildChoice(calendar, selection)
       : null;
-  const prompt = arrivalDate && !departureDate ? 'Choose the day you leave' : 'Choose the day you arrive';
+  const prompt = isChoosingDeparture ? 'Choose the day you leave' : 'Choose the day you arrive';
   const describeDay = (date, timeText) =>
     date ? `${formatLocalDate(date, DATE_FORMAT)}, ${timeText}` : timeText;
 
@@ -98,7 +101,7 @@ export function StayPicker({ calendar, checkout, now }) {
             firstDate={monthStart}
             startDate={arrivalDate}
             endDate={departureDate}
-            canSelect={(date) => isNightOpen(date) || isNextDeparture(date)}
+            canSelect={(date) => !isStayTooShort(date) && (isNightOpen(date) || isNextDeparture(date))}
             onSelect={selectDate}
           />
         )}

@@ -78,5 +78,5 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
-  attribution: { position: 'absolute', right: spacing.sm, bottom: spacing.xs },
+  attribution: { position: 'absolute', right: spacing.xs, bottom: spacing.sm },
 });

@@ -68,6 +68,6 @@ const createStyles = ({ colors, radii, spacing }) => ({
     right: 0,
     bottom: 0,
     padding: spacing.lg,
-    backgroundColor: colors.backdrop,
+    backgroundColor: colors.scrim,
   },
 });

@@ -27,7 +27,7 @@ export function PairingScene({ pairCode = PENDING_CODE }) {
       <Image source={sunsetImage} style={styles.artwork} />
       <LinearGradient
         colors={[colors.background, applyOpacity(colors.background, 0)]}
-        locations={[0.35, 0.85]}
+        locations={[0.45, 0.9]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 0 }}
         style={StyleSheet.absoluteFill}

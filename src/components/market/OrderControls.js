@@ -47,11 +47,12 @@ export function SellerOrderControls({ order }) {
   const refundOrder = useRefundOrder();
   const hasFailed = order.deliveryStatus === 'failed';
   const isCourierOrder = order.delivery === 'courier';
-  const hasEarlierStep = !order.preparingAt || isCourierOrder;
+  const canStart = !order.preparingAt && (order.status === 'paid' || isCourierOrder);
+  const hasEarlierStep = canStart || isCourierOrder;
 
   return (
     <>
-      {!order.preparingAt && (
+      {canStart && (
         <Button
           label="Start preparing"
           isBusy={startPreparing.isPending}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useTileLayers } from '../../hooks/places/useGeo.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
+import { applyOpacity } from '../../theme/colors.js';
 import { useStyles, useTheme } from '../../theme/ThemeProvider.js';
 import { Text } from '../ui/Text.js';
 
@@ -12,8 +13,15 @@ export function ThemedMap(mapProps) {
 }
 
 export function MapAttribution({ style }) {
+  const styles = useStyles(createStyles);
+
   return (
-    <Text variant="footnote" color="textSecondary" allowFontScaling={false} style={style}>
+    <Text
+      variant="footnote"
+      color="textSecondary"
+      allowFontScaling={false}
+      style={[styles.attribution, style]}
+    >
       © OpenStreetMap contributors · GeoNames
     </Text>
   );
@@ -34,7 +42,13 @@ export function MapFooter({ control, children }) {
   );
 }
 
-const createStyles = ({ spacing }) => ({
+const createStyles = ({ colors, radii, spacing }) => ({
+  attribution: {
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.badge,
+    overflow: 'hidden',
+    backgroundColor: applyOpacity(colors.background, 0.85),
+  },
   footer: {
     flex: 1,
     justifyContent: 'flex-end',

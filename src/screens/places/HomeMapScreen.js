@@ -19,7 +19,6 @@ import {
   selectCheckInPlace,
   useHomeMapStore,
 } from '../../store/homeMapStore.js';
-import { SPACING } from '../../theme/themes.js';
 import { createCameraAt } from '../../utils/mapCamera.js';
 
 export function HomeMapScreen({ navigation }) {
@@ -53,7 +52,7 @@ export function HomeMapScreen({ navigation }) {
         onPress={pickPoint}
       />
       <Fade edge="top" height={top * 2} opacity={0.9} />
-      {pickedPoint && <MapAttribution style={{ marginTop: top, marginHorizontal: SPACING.gutter }} />}
+      {pickedPoint && <MapAttribution style={{ marginTop: top, alignSelf: 'center' }} />}
       {!pickedPoint && (
         <>
           <HomeHeader camera={visibleCamera} />
