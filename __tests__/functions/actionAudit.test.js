@@ -1,11 +1,15 @@
-import { CALLABLES } from '../../functions/src/registry.js';
+import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 import { buildActionInputs } from '../support/buildActionInputs.js';
 import { createUser } from '../support/factories/account.js';
 import { createUsersOfEveryFeature } from '../support/factories/everyFeature.js';
 import { createCheckIn } from '../support/factories/places.js';
 import { db, runAction } from '../support/server.js';
 
-const ACTIONS = Object.values(CALLABLES).flatMap(({ actions }) => Object.entries(actions));
+// Jest needs its tests at once, and the registry loads the actions asynchronously.
+const ACTIONS = readdirSync('functions/src', { recursive: true })
+  .filter((path) => basename(path) === 'actions.js')
+  .flatMap((path) => Object.entries(jest.requireActual(`../../functions/src/${path}`).actions));
 
 const splitNames = (text) => text.trim().split(/\s+/);
 const listActionsExcept = (excludedNames) =>

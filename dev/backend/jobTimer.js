@@ -4,8 +4,8 @@ import { SCHEDULES } from '../../functions/src/registry.js';
 
 /** Runs the scheduled jobs, which the emulator never fires. Returns the function that stops the timers. */
 export function startJobTimer(server) {
-  const timers = Object.values(SCHEDULES).map(({ jobs, intervalMinutes }) =>
-    setInterval(() => runJobs(server.buildContext(), jobs), intervalMinutes * MINUTE_MS),
+  const timers = Object.values(SCHEDULES).map(({ loadJobs, intervalMinutes }) =>
+    setInterval(async () => runJobs(server.buildContext(), await loadJobs()), intervalMinutes * MINUTE_MS),
   );
   return () => timers.forEach(clearInterval);
 }

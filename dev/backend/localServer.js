@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:http';
 import { createContext } from '../../functions/src/core/createContext.js';
 import { executeAction } from '../../functions/src/core/executeAction.js';
-import { CALLABLES } from '../../functions/src/registry.js';
+import { CALLABLES, loadActions } from '../../functions/src/registry.js';
 import { createDevDependencies } from '../functions/dependencies.js';
 import { LOOPBACK_HOST, PORTS } from '../settings.js';
 import { applyEmulatorEnvironment } from './environment.js';
 
-const ACTIONS = Object.assign({}, ...Object.values(CALLABLES).map(({ actions }) => actions));
+const actionsPromise = loadActions(Object.values(CALLABLES));
 
 /** Runs the real actions in this process against the emulated project `projectId`: for seed, tests and benchmarks. */
 export function createLocalServer(projectId, dependencyOverrides) {
@@ -29,9 +29,10 @@ export function createLocalServer(projectId, dependencyOverrides) {
     buildContext,
 
     /** Runs an action as `user`, or signed out if that is null. `contextOverrides` can set `now`. */
-    runAction(user, actionName, input, contextOverrides) {
+    async runAction(user, actionName, input, contextOverrides) {
+      const actions = await actionsPromise;
       const requestAuth = user && { uid: user.id, token: user.claims ?? { email_verified: true } };
-      return executeAction(buildContext(contextOverrides), ACTIONS[actionName], {
+      return executeAction(buildContext(contextOverrides), actions[actionName], {
         auth: requestAuth,
         ipAddress: LOOPBACK_HOST,
         input,

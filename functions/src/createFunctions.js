@@ -8,7 +8,7 @@ import { createContext } from './core/createContext.js';
 import { handleCallableRequest } from './core/handleCallableRequest.js';
 import { runJobs } from './core/jobs.js';
 import { sendPhotoResponse } from './photos/sendPhotoResponse.js';
-import { CALLABLES, SCHEDULES } from './registry.js';
+import { CALLABLES, loadActions, SCHEDULES } from './registry.js';
 
 const JOB_TIMEOUT_SECONDS = 540;
 
@@ -20,17 +20,18 @@ export function createFunctions({ secrets, createDependencies }) {
   const app = initializeApp();
   const createInvocationContext = () => createContext(app, createDependencies);
 
-  const callables = Object.entries(CALLABLES).map(([callableName, { actions, options }]) => [
+  const callables = Object.entries(CALLABLES).map(([callableName, callable]) => [
     callableName,
-    onCall({ secrets, ...options }, (request) =>
-      handleCallableRequest(createInvocationContext(), actions, request),
-    ),
+    onCall({ secrets, ...callable.options }, async (request) => {
+      const actions = await loadActions([callable]);
+      return handleCallableRequest(createInvocationContext(), actions, request);
+    }),
   ]);
-  const schedules = Object.entries(SCHEDULES).map(([scheduleName, { jobs, intervalMinutes }]) => [
+  const schedules = Object.entries(SCHEDULES).map(([scheduleName, { loadJobs, intervalMinutes }]) => [
     scheduleName,
     onSchedule(
       { schedule: `every ${intervalMinutes} minutes`, timeoutSeconds: JOB_TIMEOUT_SECONDS, secrets },
-      () => runJobs(createInvocationContext(), jobs),
+      async () => runJobs(createInvocationContext(), await loadJobs()),
     ),
   ]);
 

@@ -1,70 +1,43 @@
-import { accountActions } from './account/actions.js';
-import { finishAccountDeletions } from './account/deleteAccount.js';
-import { authActions } from './auth/actions.js';
-import { bookingActions } from './bookings/actions.js';
-import { closeDueBookings } from './bookings/bookingChanges.js';
-import { chatActions } from './chat/actions.js';
-import { checkInActions } from './checkIns/actions.js';
-import { deleteExpiredPresences } from './checkIns/deleteExpiredPresences.js';
-import { deliveryActions } from './deliveries/actions.js';
-import { closeStaleDeliveries } from './deliveries/closeStaleDeliveries.js';
-import { displayActions } from './displays/actions.js';
-import { eventActions } from './events/actions.js';
-import { syncEventTickets } from './events/syncEventTickets.js';
-import { groupActions } from './groups/actions.js';
-import { clearEmptyGroups } from './groups/leaveGroup.js';
-import { recomputeHeatScores } from './heat/recomputeHeatScores.js';
-import { sendOutboxMail } from './mail/outbox.js';
-import { marketActions } from './market/actions.js';
-import { matchingActions } from './matching/actions.js';
-import { moderationActions } from './moderation/actions.js';
-import { settleSuspensions } from './moderation/settleSuspensions.js';
-import { reconcilePayments } from './payments/reconcilePayments.js';
-import { retryRefunds } from './payments/refunds.js';
-import { photoActions } from './photos/actions.js';
-import { deleteExpiredUploads } from './photos/deleteExpiredUploads.js';
-import { placeActions } from './places/actions.js';
-import { giveawayActions } from './sweepstakes/actions.js';
-import { drawDueChests } from './sweepstakes/chests.js';
-import { drawDueSweepstakes } from './sweepstakes/sweepstakes.js';
-import { timelineActions } from './timeline/actions.js';
+// An instance runs only one function, so each imports its own code when it is first called.
 
 /**
  * Callables by function name. Features that are used together share one, which saves cold starts.
  * `options` are Cloud Functions runtime options.
  */
 export const CALLABLES = {
-  account: { actions: { ...accountActions, ...moderationActions } },
-  auth: { actions: authActions },
-  checkIns: { actions: checkInActions },
-  social: { actions: { ...timelineActions, ...groupActions, ...chatActions, ...matchingActions } },
-  market: { actions: { ...marketActions, ...deliveryActions } },
-  bookings: { actions: bookingActions },
-  events: { actions: eventActions },
-  venues: { actions: { ...displayActions, ...giveawayActions } },
-  photos: { actions: photoActions, options: { memory: '1GiB', concurrency: 4 } },
-  places: { actions: placeActions, options: { memory: '1GiB' } },
+  account: { importFeatures: () => [import('./account/actions.js'), import('./moderation/actions.js')] },
+  auth: { importFeatures: () => [import('./auth/actions.js')] },
+  checkIns: { importFeatures: () => [import('./checkIns/actions.js')] },
+  social: {
+    importFeatures: () => [
+      import('./timeline/actions.js'),
+      import('./groups/actions.js'),
+      import('./chat/actions.js'),
+      import('./matching/actions.js'),
+    ],
+  },
+  market: { importFeatures: () => [import('./market/actions.js'), import('./deliveries/actions.js')] },
+  bookings: { importFeatures: () => [import('./bookings/actions.js')] },
+  events: { importFeatures: () => [import('./events/actions.js')] },
+  venues: { importFeatures: () => [import('./displays/actions.js'), import('./sweepstakes/actions.js')] },
+  photos: {
+    importFeatures: () => [import('./photos/actions.js')],
+    options: { memory: '1GiB', concurrency: 4 },
+  },
+  places: { importFeatures: () => [import('./places/actions.js')], options: { memory: '1GiB' } },
 };
+
+/** Returns the actions of `callables`, which are values of CALLABLES, by name. */
+export async function loadActions(callables) {
+  const features = await Promise.all(callables.flatMap(({ importFeatures }) => importFeatures()));
+  return Object.assign({}, ...features.map(({ actions }) => actions));
+}
 
 /** Scheduled functions by name. Every job is safe to run twice, late or while its last run is unfinished. */
 export const SCHEDULES = {
-  runHeatJob: { intervalMinutes: 15, jobs: [recomputeHeatScores] },
-  runMinuteJobs: {
-    intervalMinutes: 1,
-    jobs: [
-      reconcilePayments,
-      retryRefunds,
-      sendOutboxMail,
-      drawDueChests,
-      drawDueSweepstakes,
-      finishAccountDeletions,
-      settleSuspensions,
-      closeStaleDeliveries,
-      clearEmptyGroups,
-      closeDueBookings,
-      syncEventTickets,
-      deleteExpiredPresences,
-      deleteExpiredUploads,
-    ],
+  runHeatJob: {
+    intervalMinutes: 15,
+    loadJobs: async () => [(await import('./heat/recomputeHeatScores.js')).recomputeHeatScores],
   },
+  runMinuteJobs: { intervalMinutes: 1, loadJobs: async () => (await import('./minuteJobs.js')).MINUTE_JOBS },
 };

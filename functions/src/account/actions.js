@@ -13,7 +13,7 @@ import { deleteAccount } from './deleteAccount.js';
 import { listDeletionBlockers } from './deletionBlockers.js';
 import { updateProfile } from './updateProfile.js';
 
-export const accountActions = {
+export const actions = {
   createProfile: { callers: ['authenticated'], schema: createProfileSchema, handler: createProfile },
   updateProfile: {
     callers: ['member'],

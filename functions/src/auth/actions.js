@@ -3,7 +3,7 @@ import { requestSignInCode } from './requestSignInCode.js';
 import { verifySignInCode } from './verifySignInCode.js';
 
 // These limits count by IP address, which all guests on a venue's Wi-Fi share.
-export const authActions = {
+export const actions = {
   requestSignInCode: {
     callers: ['public'],
     schema: requestSignInCodeSchema,

@@ -10,7 +10,7 @@ import { cancelBooking, confirmBooking, declineBooking } from './bookingChanges.
 import { createBooking } from './bookingPurchase.js';
 import { saveCalendar, setDateBlocked, setSlotBlocked } from './calendars.js';
 
-export const bookingActions = {
+export const actions = {
   saveCalendar: {
     callers: ['member'],
     schema: createCalendarSchema(),

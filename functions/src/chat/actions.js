@@ -3,7 +3,7 @@ import { answerChatRequest } from './answerChatRequest.js';
 import { deleteMessage } from './deleteMessages.js';
 import { openConversation } from './openConversation.js';
 
-export const chatActions = {
+export const actions = {
   openConversation: {
     callers: ['member'],
     schema: otherUserSchema,

@@ -3,7 +3,7 @@ import { createCheckIn } from './createCheckIn.js';
 import { endCheckIn } from './endCheckIn.js';
 import { removeVisits } from './removeVisits.js';
 
-export const checkInActions = {
+export const actions = {
   createCheckIn: {
     callers: ['member'],
     schema: createCheckInSchema,

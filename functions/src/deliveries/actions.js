@@ -10,7 +10,7 @@ import {
 
 const COURIER_ACTION = { callers: ['member'], role: 'courier', schema: orderIdSchema };
 
-export const deliveryActions = {
+export const actions = {
   acceptDelivery: {
     ...COURIER_ACTION,
     rateLimit: { maxCount: 20, windowMs: HOUR_MS },

@@ -11,7 +11,7 @@ import { deleteAd, saveAd } from './ads.js';
 import { setShowOnDisplay } from './guests.js';
 import { pairDisplay, recordHeartbeat, registerDisplay, renewPairCode, unpairDisplay } from './pairing.js';
 
-export const displayActions = {
+export const actions = {
   registerDisplay: {
     callers: ['public'],
     schema: emptySchema,

@@ -16,7 +16,7 @@ import { refundTicket } from './ticketRefunds.js';
 
 const EDIT_RATE_LIMIT = { maxCount: 60, windowMs: HOUR_MS };
 
-export const eventActions = {
+export const actions = {
   saveEvent: {
     callers: ['member'],
     schema: createEventSchema(),

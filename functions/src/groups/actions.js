@@ -18,7 +18,7 @@ import {
 import { joinGroup } from './joinGroup.js';
 import { leaveGroup } from './leaveGroup.js';
 
-export const groupActions = {
+export const actions = {
   createGroup: {
     callers: ['member'],
     schema: createGroupSchema,

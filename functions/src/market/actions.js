@@ -10,7 +10,7 @@ import { cancelOrder, refundOrder, setReceivedQty, startPreparing } from './orde
 import { createOrder } from './orderPurchase.js';
 import { saveProduct, setProductActive } from './products.js';
 
-export const marketActions = {
+export const actions = {
   saveProduct: {
     callers: ['member'],
     schema: saveProductSchema,

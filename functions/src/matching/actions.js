@@ -10,7 +10,7 @@ import { listGameCards } from './listGameCards.js';
 import { actOnCard, undoMatch } from './matches.js';
 import { setGameEnabled } from './players.js';
 
-export const matchingActions = {
+export const actions = {
   setGameEnabled: { callers: ['member'], schema: setGameEnabledSchema, handler: setGameEnabled },
   listGameCards: {
     callers: ['member'],

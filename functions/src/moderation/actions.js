@@ -13,7 +13,7 @@ import { resolveReport } from './resolveReport.js';
 import { setBlock } from './setBlock.js';
 import { setSuspension } from './setSuspension.js';
 
-export const moderationActions = {
+export const actions = {
   setBlock: {
     callers: ['member'],
     schema: setBlockSchema,

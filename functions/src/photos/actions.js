@@ -1,7 +1,7 @@
 import { HOUR_MS, uploadPhotoSchema } from '@rambla/domain';
 import { uploadPhoto } from './uploadPhoto.js';
 
-export const photoActions = {
+export const actions = {
   uploadPhoto: {
     // Profile setup uploads a photo before the profile exists.
     callers: ['authenticated'],

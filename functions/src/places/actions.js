@@ -10,7 +10,7 @@ import { reverseGeocode, searchLocations } from './geocoding.js';
 import { updatePlace } from './updatePlace.js';
 
 // Every action that needs the geocoder is in this callable, so that no other function loads its data.
-export const placeActions = {
+export const actions = {
   reverseGeocode: { callers: ['member'], schema: pointSchema, handler: reverseGeocode },
   searchLocations: { callers: ['member'], schema: searchLocationsSchema, handler: searchLocations },
   createPlace: {

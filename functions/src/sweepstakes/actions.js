@@ -10,7 +10,7 @@ import { createChest, deleteChest, refreshChest, tapChest } from './chests.js';
 import { redeemPrize } from './redeemPrize.js';
 import { countSweepstakeEntries, deleteSweepstake, enterSweepstake, saveSweepstake } from './sweepstakes.js';
 
-export const giveawayActions = {
+export const actions = {
   createChest: { callers: ['member'], role: 'operator', schema: createChestSchema, handler: createChest },
   deleteChest: { callers: ['member'], role: 'operator', schema: chestIdSchema, handler: deleteChest },
   tapChest: { callers: ['member'], schema: chestIdSchema, handler: tapChest },

@@ -1,7 +1,7 @@
 import { createPostSchema, HOUR_MS, postIdSchema, setPostLikeSchema } from '@rambla/domain';
 import { createPost, deletePost, setPostLike } from './posts.js';
 
-export const timelineActions = {
+export const actions = {
   createPost: {
     callers: ['member'],
     schema: createPostSchema,
