@@ -8,6 +8,9 @@ import { createDevDependencies } from '../functions/dependencies.js';
 import { LOOPBACK_HOST, PORTS } from '../settings.js';
 import { applyEmulatorEnvironment } from './environment.js';
 
+// The SDK retries a query's aborted transaction only by production's message for it, not by the emulator's.
+const EMULATOR_ABORT_MESSAGE = 'Transaction is invalid or closed.';
+
 const actionsPromise = loadActions(Object.values(CALLABLES));
 
 /** Runs the real actions in this process against the emulated project `projectId`: for seed, tests and benchmarks. */
@@ -32,11 +35,15 @@ export function createLocalServer(projectId, dependencyOverrides) {
     async runAction(user, actionName, input, contextOverrides) {
       const actions = await actionsPromise;
       const requestAuth = user && { uid: user.id, token: user.claims ?? { email_verified: true } };
-      return executeAction(buildContext(contextOverrides), actions[actionName], {
-        auth: requestAuth,
-        ipAddress: LOOPBACK_HOST,
-        input,
-      });
+      const executeRequest = () =>
+        executeAction(buildContext(contextOverrides), actions[actionName], {
+          auth: requestAuth,
+          ipAddress: LOOPBACK_HOST,
+          input,
+        });
+      return executeRequest().catch((error) =>
+        error.details === EMULATOR_ABORT_MESSAGE ? executeRequest() : Promise.reject(error),
+      );
     },
 
     async clearDatabase() {

@@ -11,6 +11,7 @@ export async function startMailServer({ onMail }) {
   const server = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
+    greetingDelay: 0,
     disabledCommands: ['STARTTLS'],
     onData: callbackify(async (stream, session) => {
       const { subject, text } = await simpleParser(stream);

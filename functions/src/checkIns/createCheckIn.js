@@ -18,10 +18,13 @@ export function createCheckIn({ db, userId, now }, { placeId, isPrivate, positio
   const expiresAt = addMilliseconds(now, PRESENCE_DURATION_HOURS * HOUR_MS);
 
   return db.runTransaction(async (transaction) => {
-    const [[place, user, account], [previousVisit]] = await Promise.all([
-      getRequiredDocuments(transaction, [getPlaceRef(db, placeId), getUserRef(db, userId), accountRef]),
-      listDocuments(getVisitsQuery(db, userId, placeId).limit(1), transaction),
+    const [place, user, account] = await getRequiredDocuments(transaction, [
+      getPlaceRef(db, placeId),
+      getUserRef(db, userId),
+      accountRef,
     ]);
+    // Every check-in writes the account, which is locked by now, so this query needs no lock of its own.
+    const [previousVisit] = await listDocuments(getVisitsQuery(db, userId, placeId).limit(1));
 
     const virtual = isVirtualCheckIn(place, position);
     const checkIn = { placeId, lat: place.lat, lng: place.lng, virtual, isPrivate, createdAt: now };
