@@ -19,8 +19,11 @@ export default defineConfig({
     timezoneId: 'America/Montevideo',
     launchOptions: { executablePath: which.sync('chromium') },
   },
-  // Both run the same flows: `checks` audits each state, and `screenshots` saves a picture of it.
-  projects: [{ name: 'checks' }, { name: 'screenshots', use: { deviceScaleFactor: 2 } }],
+  // On the same flows, `checks` audits each state, and `screenshots` saves a picture of it.
+  projects: [
+    { name: 'checks', grepInvert: /@screenshotsOnly/ },
+    { name: 'screenshots', use: { deviceScaleFactor: 2 } },
+  ],
   webServer: {
     command: 'node dev/start.js',
     url: PREVIEW_URL,
