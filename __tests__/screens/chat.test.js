@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math/range';
 import { disableNetwork } from 'firebase/firestore';
+import { waitForMessageTrigger } from '../../dev/backend/triggers.js';
 import * as pickByHashModule from '../../src/utils/pickByHash.js';
 import { fillField, pressButton, selectTab, waitForTextRemoval } from '../support/app/interactions.js';
 import { launchApp, restartApp } from '../support/app/launchApp.js';
@@ -9,7 +10,6 @@ import {
   createGroup,
   createGroupMember,
   openChatRequest,
-  sendMessage,
   writeMessage,
 } from '../support/factories/social.js';
 import { db, listRecords, runAction } from '../support/server.js';
@@ -167,7 +167,8 @@ test('a notification that was read no longer counts on the tab', async () => {
 
 test('a full page of newer requests does not hide the chats', async () => {
   for (const sender of await Promise.all(range(20).map(() => createUser()))) {
-    await sendMessage(sender, (await openChatRequest(sender, user)).id);
+    const { id: conversationId } = await openChatRequest(sender, user);
+    await waitForMessageTrigger({ db }, await writeMessage(sender, conversationId));
   }
   await launchApp({ user });
 

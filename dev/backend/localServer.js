@@ -7,9 +7,7 @@ import { CALLABLES, loadActions } from '../../functions/src/registry.js';
 import { createDevDependencies } from '../functions/dependencies.js';
 import { LOOPBACK_HOST, PORTS } from '../settings.js';
 import { applyEmulatorEnvironment } from './environment.js';
-
-// The SDK retries a query's aborted transaction only by production's message for it, not by the emulator's.
-const EMULATOR_ABORT_MESSAGE = 'Transaction is invalid or closed.';
+import { retryEmulatorAbort } from './retryEmulatorAbort.js';
 
 const actionsPromise = loadActions(Object.values(CALLABLES));
 
@@ -35,14 +33,9 @@ export function createLocalServer(projectId, dependencyOverrides) {
     async runAction(user, actionName, input, contextOverrides) {
       const actions = await actionsPromise;
       const requestAuth = user && { uid: user.id, token: user.claims ?? { email_verified: true } };
-      const executeRequest = () =>
-        executeAction(buildContext(contextOverrides), actions[actionName], {
-          auth: requestAuth,
-          ipAddress: LOOPBACK_HOST,
-          input,
-        });
-      return executeRequest().catch((error) =>
-        error.details === EMULATOR_ABORT_MESSAGE ? executeRequest() : Promise.reject(error),
+      const request = { auth: requestAuth, ipAddress: LOOPBACK_HOST, input };
+      return retryEmulatorAbort(() =>
+        executeAction(buildContext(contextOverrides), actions[actionName], request),
       );
     },
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { retryEmulatorAbort } from '../../../dev/backend/retryEmulatorAbort.js';
 import { processMessage } from '../../../functions/src/chat/processMessage.js';
 import { buildContext, db, readRecord, runAction } from '../server.js';
 import { createUser } from './account.js';
@@ -78,7 +79,8 @@ export async function writeMessage(sender, conversationId, overrides) {
 
 export async function sendMessage(sender, conversationId, overrides) {
   const messageId = await writeMessage(sender, conversationId, overrides);
-  await processMessage(buildContext(), { messageId });
+  // In the project that the Functions emulator serves, the trigger processes it at the same time.
+  await retryEmulatorAbort(() => processMessage(buildContext(), { messageId }));
   return messageId;
 }
 
