@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math/range';
 import { disableNetwork } from 'firebase/firestore';
-import { waitForMessageTrigger } from '../../dev/backend/triggers.js';
 import * as pickByHashModule from '../../src/utils/pickByHash.js';
 import { fillField, pressButton, selectTab, waitForTextRemoval } from '../support/app/interactions.js';
 import { launchApp, restartApp } from '../support/app/launchApp.js';
@@ -12,7 +11,7 @@ import {
   openChatRequest,
   writeMessage,
 } from '../support/factories/social.js';
-import { db, listRecords, runAction } from '../support/server.js';
+import { db, listRecords, readRecord, runAction } from '../support/server.js';
 import { getTimeInHours } from '../support/time.js';
 
 let host;
@@ -168,7 +167,10 @@ test('a notification that was read no longer counts on the tab', async () => {
 test('a full page of newer requests does not hide the chats', async () => {
   for (const sender of await Promise.all(range(20).map(() => createUser()))) {
     const { id: conversationId } = await openChatRequest(sender, user);
-    await waitForMessageTrigger({ db }, await writeMessage(sender, conversationId));
+    await writeMessage(sender, conversationId);
+    await waitFor(async () =>
+      expect(await readRecord(`conversations/${conversationId}`)).toMatchObject({ messageCount: 1 }),
+    );
   }
   await launchApp({ user });
 
