@@ -7,6 +7,7 @@ import { launchApp } from '../support/app/launchApp.js';
 import { createUser } from '../support/factories/account.js';
 import { createPlaceInNewRegion } from '../support/factories/matching.js';
 import { createCheckIn, createPlace, movePointNorth } from '../support/factories/places.js';
+import { runWithJobLock } from '../support/jobLock.js';
 import { buildContext, db } from '../support/server.js';
 import { getTimeInHours } from '../support/time.js';
 
@@ -21,9 +22,11 @@ test('a place with 10 check-ins today is listed above one with 3, each with its 
   for (const [index, user] of users.entries()) {
     await createCheckIn(user, index < 3 ? quietPlace : busyPlace, { now: getTimeInHours(-1) });
   }
-  // The check-ins are backdated, so the job must start over to see them.
-  await getHeatStateRef(db).delete();
-  await recomputeHeatScores(buildContext());
+  await runWithJobLock(recomputeHeatScores, async () => {
+    // The check-ins are backdated, so the job must start over to see them.
+    await getHeatStateRef(db).delete();
+    await recomputeHeatScores(buildContext());
+  });
 
   await launchApp({ user: users[0] });
   await selectTab('Hot');

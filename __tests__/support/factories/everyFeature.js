@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit/math/range';
 import { approveRole } from '../../../dev/seed/support.js';
 import { recomputeHeatScores } from '../../../functions/src/heat/recomputeHeatScores.js';
+import { runWithJobLock } from '../jobLock.js';
 import { buildContext, readRecord, runAction, server } from '../server.js';
 import { getTimeInHours } from '../time.js';
 import { buildProfileInput, createUser, createUserWithRole } from './account.js';
@@ -35,7 +36,9 @@ async function createSocialRecords({ owner, customer, place }) {
   const { conversationId } = await likeUser(customer, owner);
   await sendMessage(customer, conversationId, { photoUrl: await uploadPhoto(customer) });
   const messageId = await sendMessage(owner, group.id, { photoUrl: await uploadPhoto(owner) });
-  await recomputeHeatScores(buildContext({ now: getTimeInHours(1) }));
+  await runWithJobLock(recomputeHeatScores, () =>
+    recomputeHeatScores(buildContext({ now: getTimeInHours(1) })),
+  );
   return { group, post, conversationId, messageId };
 }
 
