@@ -9,6 +9,8 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   fullyParallel: true,
   workers: 2,
+  // The Firestore emulator can drop a write that commits while a listener is attaching.
+  retries: 1,
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,

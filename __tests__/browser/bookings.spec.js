@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import { captureLoadedState, captureState } from '../support/browser/captureState.js';
 import { test } from '../support/browser/fixtures.js';
 import {
@@ -13,10 +14,16 @@ import { createUserFromSeedProfile } from '../support/browser/seedProfiles.js';
 import { createUser } from '../support/factories/account.js';
 import { bookSlot, createCalendar, getSlotStartInDays } from '../support/factories/bookings.js';
 import { createPlace } from '../support/factories/places.js';
-import { runAction } from '../support/server.js';
+import { listRecords, runAction } from '../support/server.js';
 
-const selectTomorrow = (page) =>
-  page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').nth(1).click();
+/** Selects the day of the first seeded haircuts: tomorrow, or today if midnight has passed since the seed ran. */
+async function selectSeededDay(page) {
+  const { start, timeZone } = minBy(
+    await listRecords('bookings', { placeName: 'Barbería Norte' }),
+    (booking) => booking.start,
+  );
+  await page.getByRole('radio', { name: formatInTimeZone(start, timeZone, LONG_DATE_FORMAT) }).click();
+}
 
 test('a customer books and pays for a slot', async ({ page }) => {
   await signInAsTestAccount(page, 'Mateo Silva');
@@ -25,7 +32,7 @@ test('a customer books and pays for a slot', async ({ page }) => {
   await expectText(page, 'Haircut with Gonzalo');
   await captureState(page, 'place-calendars-default');
   await pressButton(page, /^Haircut/);
-  await selectTomorrow(page);
+  await selectSeededDay(page);
   await pressButton(page, '10:00');
   await captureState(page, 'book-slot-selected');
 
@@ -56,7 +63,7 @@ test("a provider sees the day's bookings and the waiting requests", async ({ pag
   await pressButton(page, /^Calendars/);
   await pressButton(page, /^Haircut/);
 
-  await selectTomorrow(page);
+  await selectSeededDay(page);
 
   await expectText(page, 'Emilio Sosa');
   await expectText(page, '2 waiting');

@@ -23,8 +23,20 @@ test.beforeEach(async () => {
 
 const drawChest = (chest) => runAction(guest, 'refreshChest', chest, { now: getTimeInHours(1) });
 
+async function createOpenChest() {
+  return createChest(venue.operator, (await createPairedDisplay(venue)).id);
+}
+
+async function createChestWonByGuest() {
+  const chest = await createOpenChest();
+  await createCheckIn(guest, venue.place);
+  await runAction(guest, 'tapChest', chest);
+  await drawChest(chest);
+  return chest;
+}
+
 test('the only guest who taps a chest wins and gets a claim code', async ({ page }) => {
-  const chest = await createChest(venue.operator, (await createPairedDisplay(venue)).id);
+  const chest = await createOpenChest();
   await openApp(page, guest, 'Chest', { chestId: chest.chestId });
   await captureLoadedState(page, 'chest-absent');
   await pressButton(page, 'Check in to take part');
@@ -42,10 +54,7 @@ test('the only guest who taps a chest wins and gets a claim code', async ({ page
 });
 
 test('a guest who did not win the chest is told so', async ({ page }) => {
-  const chest = await createChest(venue.operator, (await createPairedDisplay(venue)).id);
-  await createCheckIn(guest, venue.place);
-  await runAction(guest, 'tapChest', chest);
-  await drawChest(chest);
+  const chest = await createChestWonByGuest();
 
   await openApp(page, await createUser(), 'Chest', { chestId: chest.chestId });
 
@@ -54,10 +63,7 @@ test('a guest who did not win the chest is told so', async ({ page }) => {
 });
 
 test('an operator redeems a claim code', async ({ page }) => {
-  const chest = await createChest(venue.operator, (await createPairedDisplay(venue)).id);
-  await createCheckIn(guest, venue.place);
-  await runAction(guest, 'tapChest', chest);
-  await drawChest(chest);
+  await createChestWonByGuest();
   const [{ claimCode }] = await listRecords('prizes', { winnerId: guest.id });
   await openApp(page, venue.operator, 'RedeemPrize', { placeId: venue.place.id });
 

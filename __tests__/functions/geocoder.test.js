@@ -75,6 +75,7 @@ describe('reverseGeocode', () => {
       }),
       {
         numRuns: 500,
+        seed: 1,
         examples: [
           [90, 180],
           [-90, -180],

@@ -54,8 +54,10 @@ test('three quick taps on Send make one message', async () => {
 
 test('an unacknowledged message survives a restart', async () => {
   const { backend } = await openGroupChat();
+  await fillField('Your message', 'Me!');
+  const sendButton = await screen.findByRole('button', { name: 'Send', disabled: false });
   await disableNetwork(backend.db);
-  await sendText('Me!');
+  fireEvent.press(sendButton);
   await screen.findByText('Sending');
   expect(await listMessages()).toHaveLength(1);
 

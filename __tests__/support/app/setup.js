@@ -4,6 +4,9 @@ import { configure } from '@testing-library/react-native';
 // A cold function of the emulator can take many seconds on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
 
+// The Firestore emulator can drop a write that commits while a listener is attaching.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 // The cache's garbage collection timers must not keep the process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

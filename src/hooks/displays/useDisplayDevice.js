@@ -18,14 +18,20 @@ export function useOwnDisplay() {
   return useSessionStore((state) => state.display);
 }
 
-/** Asks for a pair code on mount, and for a new one whenever that has expired. */
+/** Asks for a pair code once the listener that will deliver it is attached, and for a new one whenever that has expired. */
 export function usePairCodeRenewal() {
+  const isDisplayLoaded = useOwnDisplay() !== undefined;
   const getInterval = ({ state }) => (state.status === 'success' ? state.data.lifetimeMs : MINUTE_MS);
   useServiceQuery(
     'pairCode',
     renewPairCode,
     {},
-    { refetchOnMount: 'always', refetchOnWindowFocus: false, refetchInterval: getInterval },
+    {
+      enabled: isDisplayLoaded,
+      refetchOnMount: 'always',
+      refetchOnWindowFocus: false,
+      refetchInterval: getInterval,
+    },
   );
 }
 
