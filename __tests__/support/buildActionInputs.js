@@ -3,7 +3,7 @@ import { buildProfileInput } from './factories/account.js';
 import { buildCalendarInput, getSlotStartInDays } from './factories/bookings.js';
 import { buildOrderInput, buildProductInput } from './factories/market.js';
 import { buildPlaceInput } from './factories/places.js';
-import { buildPaymentFields } from '../../dev/seed/support.js';
+import { buildPaymentFields } from '../../dev/seed/support/buildPaymentFields.js';
 
 /** Returns `getInput(actionName)`: well-formed input that names the records of createUsersOfEveryFeature. */
 export function buildActionInputs({

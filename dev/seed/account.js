@@ -1,5 +1,6 @@
 import { PEOPLE } from './people.js';
-import { buildPastTimeOverride, uploadSeedPhoto } from './support.js';
+import { buildPastTimeOverride } from './support/time.js';
+import { uploadSeedPhoto } from './support/uploadSeedPhoto.js';
 import { grantRole } from '../../functions/src/account/roles.js';
 
 const ACCOUNT_AGE_MINUTES = 90 * 24 * 60;

@@ -1,7 +1,8 @@
 import { addToLocalDate, getLocalDate, getZonedTime } from '@rambla/domain';
 import { range } from 'es-toolkit/math/range';
 import { randomUUID } from 'node:crypto';
-import { buildPaymentFields, TIME_ZONE } from './support.js';
+import { buildPaymentFields } from './support/buildPaymentFields.js';
+import { TIME_ZONE } from './support/time.js';
 
 const HAIRCUT = {
   kind: 'hourly',

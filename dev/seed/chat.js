@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildPastTimeOverride } from './support.js';
+import { buildPastTimeOverride } from './support/time.js';
 import { waitForMessageTrigger } from '../backend/triggers.js';
 
 // Sender, age in minutes, text, and whether it replies to the previous message.

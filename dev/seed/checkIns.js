@@ -1,4 +1,4 @@
-import { buildPastTimeOverride } from './support.js';
+import { buildPastTimeOverride } from './support/time.js';
 
 const MINUTES_PER_DAY = 24 * 60;
 

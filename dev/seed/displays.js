@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { approveRole, registerDisplay, TIME_ZONE, uploadSeedPhoto } from './support.js';
+import { approveRole } from './support/approveRole.js';
+import { registerDisplay } from './support/registerDisplay.js';
+import { TIME_ZONE } from './support/time.js';
+import { uploadSeedPhoto } from './support/uploadSeedPhoto.js';
 import { getEveningInDays } from '../../src/utils/getEveningInDays.js';
 
 const AD_PHOTO_NAMES = ['ad-cafe-lua-merienda', 'ad-barberia-norte-haircut', 'ad-posada-del-rio-rooms'];

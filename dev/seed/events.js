@@ -1,7 +1,9 @@
 import { HOUR_MS } from '@rambla/domain';
 import { randomUUID } from 'node:crypto';
 import { createProduct } from './market.js';
-import { buildPaymentFields, TIME_ZONE, uploadSeedPhoto } from './support.js';
+import { buildPaymentFields } from './support/buildPaymentFields.js';
+import { TIME_ZONE } from './support/time.js';
+import { uploadSeedPhoto } from './support/uploadSeedPhoto.js';
 import { getEveningInDays } from '../../src/utils/getEveningInDays.js';
 
 // A ticket type is its name, price in pesos and quantity. Each buyer gets tickets of the first.

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildPastTimeOverride } from './support.js';
+import { buildPastTimeOverride } from './support/time.js';
 
 const GROUP_AGE_MINUTES = 20 * 24 * 60;
 

@@ -1,6 +1,9 @@
 import { computeOrderTotals } from '@rambla/domain';
 import { randomUUID } from 'node:crypto';
-import { approveRole, buildPastTimeOverride, buildPaymentFields, uploadSeedPhoto } from './support.js';
+import { approveRole } from './support/approveRole.js';
+import { buildPaymentFields } from './support/buildPaymentFields.js';
+import { buildPastTimeOverride } from './support/time.js';
+import { uploadSeedPhoto } from './support/uploadSeedPhoto.js';
 
 // By photo: title, seller, place, price in pesos and stock. The market lists the last one first.
 const PRODUCTS = {

@@ -1,4 +1,4 @@
-import { uploadSeedPhoto } from './support.js';
+import { uploadSeedPhoto } from './support/uploadSeedPhoto.js';
 
 // By handle: name, category, lat, lng, creator and photo.
 const PLACES = {

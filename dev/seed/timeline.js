@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { buildPastTimeOverride, uploadSeedPhoto } from './support.js';
+import { buildPastTimeOverride } from './support/time.js';
+import { uploadSeedPhoto } from './support/uploadSeedPhoto.js';
 
 // Author, place, age in minutes, text, like count and photos.
 const POSTS = [

@@ -1,5 +1,5 @@
 import { PEOPLE } from '../../../dev/seed/people.js';
-import { uploadSeedPhoto } from '../../../dev/seed/support.js';
+import { uploadSeedPhoto } from '../../../dev/seed/support/uploadSeedPhoto.js';
 import { buildProfileInput, createAuthUser } from '../factories/account.js';
 import { runAction, server } from '../server.js';
 

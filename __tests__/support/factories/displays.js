@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { approveRole, registerDisplay } from '../../../dev/seed/support.js';
+import { approveRole } from '../../../dev/seed/support/approveRole.js';
+import { registerDisplay } from '../../../dev/seed/support/registerDisplay.js';
 import { runAction, server } from '../server.js';
 import { getTimeInHours } from '../time.js';
 import { createUser, createUserWithRole } from './account.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildPaymentFields } from '../../../dev/seed/support.js';
+import { buildPaymentFields } from '../../../dev/seed/support/buildPaymentFields.js';
 import { listRecords, runAction } from '../server.js';
 import { getTimeInHours } from '../time.js';
 import { createPlace } from './places.js';

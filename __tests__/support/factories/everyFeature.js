@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math/range';
-import { approveRole } from '../../../dev/seed/support.js';
+import { approveRole } from '../../../dev/seed/support/approveRole.js';
 import { recomputeHeatScores } from '../../../functions/src/heat/recomputeHeatScores.js';
 import { runWithJobLock } from '../jobLock.js';
 import { buildContext, readRecord, runAction, server } from '../server.js';

@@ -1,6 +1,6 @@
 import { computeOrderTotals } from '@rambla/domain';
 import { randomUUID } from 'node:crypto';
-import { buildPaymentFields } from '../../../dev/seed/support.js';
+import { buildPaymentFields } from '../../../dev/seed/support/buildPaymentFields.js';
 import { readRecord, runAction } from '../server.js';
 import { createUser } from './account.js';
 import { createPlace, movePointNorth } from './places.js';
