@@ -41,6 +41,13 @@ test('an applicant cannot accept a job until an admin approves', async () => {
   expect(await readDelivery()).toMatchObject({ courierId: applicant.id });
 });
 
+test('a buyer who carries their own order must settle its delivery before deleting the account', async () => {
+  const { buyer, orderId: ownOrderId } = await createOpenDelivery({ buyer: courier });
+  await runAction(buyer, 'acceptDelivery', { orderId: ownOrderId });
+
+  expect(await runAction(buyer, 'listDeletionBlockers', {})).toMatchObject([{ kind: 'delivery' }]);
+});
+
 test('a released job is open again', async () => {
   await runStep(courier, 'acceptDelivery');
 

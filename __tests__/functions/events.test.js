@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit/math/range';
 import { syncEventTickets } from '../../functions/src/events/syncEventTickets.js';
 import * as ticketRefunds from '../../functions/src/events/ticketRefunds.js';
-import { createUser } from '../support/factories/account.js';
+import { createUser, suspendUser } from '../support/factories/account.js';
 import { buyTickets, createEvent } from '../support/factories/events.js';
 import { createOrder, createProduct } from '../support/factories/market.js';
 import { blockUser } from '../support/factories/social.js';
@@ -90,6 +90,15 @@ test('refunding a ticket twice frees one seat', async () => {
 
   expect(await readSold()).toBe(1);
   expect(await getNetChargedCents(organiser.id)).toBe(65_000);
+});
+
+test('a payment that is confirmed after its organiser was suspended is refunded', async () => {
+  await buyTickets(buyer, event, 1, { paymentToken: 'timeoutAfterCharge' });
+  await suspendUser(organiser);
+
+  await runPaymentJobs(1);
+
+  expect(await getNetChargedCents(organiser.id)).toBe(0);
 });
 
 describe('cancelling', () => {

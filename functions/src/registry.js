@@ -1,4 +1,4 @@
-// An instance runs only one function, so each imports its own code when it is first called.
+// An instance runs only one function, so each callable and schedule imports its code on its first call.
 
 /**
  * Callables by function name. Features that are used together share one, which saves cold starts.

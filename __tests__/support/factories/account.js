@@ -35,3 +35,10 @@ export async function createUserWithRole(role, profileOverrides) {
   await db.doc(`users/${user.id}`).update({ roles: [role] });
   return user;
 }
+
+export async function suspendUser(user) {
+  await runAction(await createUserWithRole('admin'), 'setSuspension', {
+    otherUserId: user.id,
+    isSuspended: true,
+  });
+}

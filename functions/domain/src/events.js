@@ -62,5 +62,5 @@ export const setDoorStaffSchema = eventIdSchema.extend({
 });
 
 export function isEventOnSale(event, now) {
-  return event.published && !event.isCancelled && event.endsAt > now;
+  return event.published && !event.isCancelled && !event.isSalePaused && event.endsAt > now;
 }

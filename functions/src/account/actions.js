@@ -21,7 +21,11 @@ export const actions = {
     rateLimit: { maxCount: 30, windowMs: HOUR_MS },
     handler: updateProfile,
   },
-  listDeletionBlockers: { callers: ['member'], schema: emptySchema, handler: listDeletionBlockers },
+  listDeletionBlockers: {
+    callers: ['member', 'suspended'],
+    schema: emptySchema,
+    handler: listDeletionBlockers,
+  },
   deleteAccount: { callers: ['authenticated', 'suspended'], schema: emptySchema, handler: deleteAccount },
   applyForRole: {
     callers: ['member'],

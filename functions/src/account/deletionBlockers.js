@@ -1,18 +1,13 @@
 import { ACTIVE_BOOKING_STATUSES, OPEN_ORDER_STATUSES } from '@rambla/domain';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { listDocuments } from '../core/documents.js';
-import { getTicketTypesRef } from '../events/references.js';
+import { getFutureEventsQuery, getTicketTypesRef } from '../events/references.js';
 
 const BLOCKER_LIMIT = 20;
 
-async function listEventsWithSales({ db, userId, now }) {
-  const futureEvents = await listDocuments(
-    db
-      .collection('events')
-      .where('organiserId', '==', userId)
-      .where('endsAt', '>', now)
-      .orderBy('endsAt', 'desc'),
-  );
+async function listEventsWithSales(context) {
+  const { db } = context;
+  const futureEvents = await listDocuments(getFutureEventsQuery(context));
   const activeEvents = futureEvents.filter(({ isCancelled }) => !isCancelled);
   const soldTypes = await Promise.all(
     activeEvents.map(({ id }) => listDocuments(getTicketTypesRef(db, id).where('sold', '>', 0).limit(1))),
@@ -42,17 +37,21 @@ export async function listDeletionBlockers(context) {
     listEventsWithSales(context),
   ]);
   const blockers = [
+    ...deliveries.map(({ orderId, orderNumber }) => ({
+      kind: 'delivery',
+      id: orderId,
+      name: `Order ${orderNumber}`,
+    })),
     ...[...soldOrders, ...boughtOrders].map(({ id, number, sellerId }) => ({
       kind: sellerId === userId ? 'order' : 'purchase',
       id,
       name: `Order ${number}`,
     })),
-    ...deliveries.map(({ id, orderNumber }) => ({ kind: 'delivery', id, name: `Order ${orderNumber}` })),
     ...bookings.map(({ id, title }) => ({ kind: 'booking', id, name: title })),
     ...chests.map(({ id, prize }) => ({ kind: 'chest', id, name: prize })),
     ...sweepstakes.map(({ id, prize }) => ({ kind: 'sweepstake', id, name: prize })),
     ...events.map(({ id, title }) => ({ kind: 'event', id, name: title })),
   ];
-  // A user can be the seller, buyer and courier of one order.
+  // A user can be the seller, buyer and courier of one order. Its delivery must be settled first.
   return uniqBy(blockers, ({ id }) => id);
 }

@@ -2,6 +2,7 @@ import { formatPhotoUrl } from '@rambla/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { deleteDocuments, forEachDocument, updateDocuments } from '../core/documents.js';
 import { eraseDisplay } from '../displays/pairing.js';
+import { getFutureEventsQuery } from '../events/references.js';
 import { updateSummaryPlace } from '../heat/regionSummaries.js';
 import { eraseProduct } from '../market/products.js';
 import { erasePhoto } from '../photos/attachments.js';
@@ -22,16 +23,11 @@ function withdrawCalendars({ db, userId }) {
   });
 }
 
-export async function withdrawEvents({ db, userId, now }) {
-  const futureEventsQuery = db
-    .collection('events')
-    .where('organiserId', '==', userId)
-    .where('endsAt', '>', now)
-    .orderBy('endsAt', 'desc');
-  await updateDocuments(futureEventsQuery, {
+export function withdrawEvents(context) {
+  return updateDocuments(getFutureEventsQuery(context), {
     isCancelled: true,
     revision: FieldValue.increment(1),
-    dueAt: now,
+    dueAt: context.now,
   });
 }
 

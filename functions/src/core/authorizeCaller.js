@@ -31,7 +31,8 @@ export async function authorizeCaller(db, requestAuth, { callers, role }) {
   }
 
   const user = await getDocument(db, getUserRef(db, requestAuth.uid));
-  if (user && user.status !== 'active' && !callers.includes(user.status)) {
+  const allowedStatuses = callers.includes('suspended') ? ['active', 'suspended'] : ['active'];
+  if (user && !allowedStatuses.includes(user.status)) {
     throw new DomainError('account_inactive', { status: user.status });
   }
   if (!user && !callers.includes('authenticated')) {

@@ -13,7 +13,7 @@ export function closeStaleDeliveries(context) {
   return processEachRecord(context, staleQuery, closeStaleDelivery);
 }
 
-function closeStaleDelivery(context, { id: orderId, status, courierId }) {
+function closeStaleDelivery(context, { orderId, status, courierId }) {
   const closeDelivery = status === 'accepted' ? releaseDelivery : failDelivery;
   return closeDelivery({ ...context, userId: courierId }, { orderId, reason: 'other' });
 }

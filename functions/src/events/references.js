@@ -18,3 +18,12 @@ export function getEventTicketsQuery(db, eventId) {
 export function getHeldTicketsQuery(db, eventId) {
   return getEventTicketsQuery(db, eventId).where('status', 'in', ['valid', 'used']);
 }
+
+/** The events of organiser `userId` that end after `now`. */
+export function getFutureEventsQuery({ db, userId, now }) {
+  return db
+    .collection('events')
+    .where('organiserId', '==', userId)
+    .where('endsAt', '>', now)
+    .orderBy('endsAt', 'desc');
+}

@@ -2,11 +2,12 @@ import { DomainError } from '@rambla/domain';
 import { getSuspensionRef } from './settleSuspensions.js';
 import { getUserRef } from '../account/references.js';
 import { endCheckIn } from '../checkIns/endCheckIn.js';
-import { getRequiredDocument } from '../core/documents.js';
+import { getRequiredDocument, updateDocuments } from '../core/documents.js';
+import { getFutureEventsQuery } from '../events/references.js';
 import { syncPlayer } from '../matching/players.js';
 import { getPlayerRef } from '../matching/references.js';
 
-/** Suspends or reinstates an account. The rules and every action but deleteAccount refuse a suspended one. */
+/** Suspends or reinstates an account. The rules and every action but those of account deletion refuse a suspended one. */
 export async function setSuspension(context, { otherUserId, isSuspended }) {
   const userRef = getUserRef(context.db, otherUserId);
 
@@ -26,5 +27,9 @@ export async function setSuspension(context, { otherUserId, isSuspended }) {
   });
 
   const otherUserContext = { ...context, userId: otherUserId };
-  await (isSuspended ? endCheckIn(otherUserContext) : syncPlayer(otherUserContext));
+  await Promise.all([
+    isSuspended ? endCheckIn(otherUserContext) : syncPlayer(otherUserContext),
+    // A ticket reservation reads the event but not its organiser.
+    updateDocuments(getFutureEventsQuery(otherUserContext), { isSalePaused: isSuspended }),
+  ]);
 }

@@ -1,8 +1,8 @@
-import { ACTIVE_BOOKING_STATUSES, canEditPlace, DomainError } from '@rambla/domain';
-import { FieldValue } from 'firebase-admin/firestore';
+import { canEditPlace, DomainError } from '@rambla/domain';
+import { copyPlaceName } from './copyPlaceName.js';
 import { buildNameFields, listSameNamePlaces } from './placeNames.js';
 import { getPlaceRef } from './references.js';
-import { getRequiredDocument, updateDocuments } from '../core/documents.js';
+import { getRequiredDocument } from '../core/documents.js';
 import { updateSummaryPlace } from '../heat/regionSummaries.js';
 import { replacePhotos } from '../photos/attachments.js';
 
@@ -25,21 +25,6 @@ export async function updatePlace(context, { placeId, name, category, photoUrl }
   });
   await Promise.all([
     updateSummaryPlace(db, { ...previousPlace, name, category, photoUrl }),
-    name !== previousPlace.name && copyPlaceName(context, placeId, name),
-  ]);
-}
-
-/** Renames the place in the current records that store its name. syncEventTickets passes it on to the tickets. */
-function copyPlaceName({ db, now }, placeId, placeName) {
-  const queryByPlace = (collectionName) => db.collection(collectionName).where('placeId', '==', placeId);
-
-  return Promise.all([
-    updateDocuments(queryByPlace('displays'), { placeName }),
-    updateDocuments(queryByPlace('bookings').where('status', 'in', ACTIVE_BOOKING_STATUSES), { placeName }),
-    updateDocuments(queryByPlace('events').where('endsAt', '>', now), {
-      placeName,
-      revision: FieldValue.increment(1),
-      dueAt: now,
-    }),
+    copyPlaceName(context, placeId, name),
   ]);
 }
