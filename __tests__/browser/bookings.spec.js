@@ -1,4 +1,6 @@
+import { formatInTimeZone } from '@rambla/domain';
 import { minBy } from 'es-toolkit/array/minBy';
+import { LONG_DATE_FORMAT } from '../../src/utils/formatTime.js';
 import { captureLoadedState, captureState } from '../support/browser/captureState.js';
 import { test } from '../support/browser/fixtures.js';
 import {

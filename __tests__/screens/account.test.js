@@ -10,12 +10,12 @@ import {
   signInWithCode,
 } from '../support/app/interactions.js';
 import { launchApp } from '../support/app/launchApp.js';
-import { createAuthUser, createUser, createUserWithRole } from '../support/factories/account.js';
+import { createAuthUser, createUser, suspendUser } from '../support/factories/account.js';
 import { buyTickets, createEvent } from '../support/factories/events.js';
 import { createOrder, createProduct } from '../support/factories/market.js';
 import { createImage } from '../support/factories/photos.js';
 import { createCheckIn, createPlace } from '../support/factories/places.js';
-import { readRecord, runAction } from '../support/server.js';
+import { readRecord } from '../support/server.js';
 
 test('a link that arrives before sign-in opens afterwards', async () => {
   const [user, place] = await Promise.all([createUser(), createPlace({ name: 'Terraza Sur' })]);
@@ -108,15 +108,28 @@ test('a user who has turned 13 this year confirms it and joins', async () => {
 });
 
 test('a suspended user can delete their account', async () => {
-  const [admin, user] = await Promise.all([createUserWithRole('admin'), createUser()]);
-  await runAction(admin, 'setSuspension', { otherUserId: user.id, isSuspended: true });
+  const user = await createUser();
+  await suspendUser(user);
   await launchApp({ user });
 
+  await pressButton('Delete account');
   await pressButton('Delete my account');
   await pressButton('Delete for good');
 
   await screen.findByLabelText('E-mail');
   expect(await readRecord(`users/${user.id}`)).toMatchObject({ status: 'deleted' });
+});
+
+test('a suspended user is told which order delays their deletion', async () => {
+  const user = await createUser();
+  await createOrder(user, [{ product: await createProduct(), qty: 1 }]);
+  await suspendUser(user);
+  await launchApp({ user });
+
+  await pressButton('Delete account');
+
+  await screen.findByText('Order 1');
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 });
 
 test("the chosen theme is passed on to the system's dialogs", async () => {

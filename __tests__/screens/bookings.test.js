@@ -1,4 +1,7 @@
+import { formatInTimeZone, HOUR_MS } from '@rambla/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math/range';
+import { LONG_DATE_FORMAT } from '../../src/utils/formatTime.js';
 import {
   fillField,
   pressButton,
@@ -24,6 +27,13 @@ async function openOwnBooking() {
   await selectTab('Wallet');
   await pressControl('radio', 'My bookings');
   await pressButton('Haircut');
+}
+
+async function openAgenda({ title }) {
+  await launchApp({ user: provider });
+  await selectTab('Profile');
+  await pressButton('Calendars');
+  await pressButton(title);
 }
 
 test('a booking is readable after a restart without a network', async () => {
@@ -53,15 +63,47 @@ test('cancelling a booking withdraws its reminder', async () => {
 
 test('a provider confirms a request in the agenda', async () => {
   const bookingId = await bookSlot(customer, calendar, getSlotStartInDays(3), { mode: 'request' });
-  await launchApp({ user: provider });
-  await selectTab('Profile');
-  await pressButton('Calendars');
-  await pressButton('Haircut');
+  await openAgenda(calendar);
 
   await pressButton('Confirm');
   await screen.findByText('Booking confirmed.');
 
   expect(await readRecord(`bookings/${bookingId}`)).toMatchObject({ status: 'confirmed' });
+});
+
+test('the agenda shows a booking without a price as free', async () => {
+  const freeCalendar = await createCalendar({ provider, title: 'Consultation', priceCents: 0 });
+  const slotStart = getSlotStartInDays(3);
+  await bookSlot(customer, freeCalendar, slotStart);
+  await openAgenda(freeCalendar);
+
+  await pressControl('radio', formatInTimeZone(slotStart, 'UTC', LONG_DATE_FORMAT));
+
+  expect(await screen.findByText('Free')).toBeOnTheScreen();
+});
+
+test("the agenda names a time zone that is not the phone's", async () => {
+  await openAgenda(await createCalendar({ provider, title: 'Trek', timeZone: 'Asia/Kathmandu' }));
+
+  expect(await screen.findByText('0 bookings · Kathmandu time')).toBeOnTheScreen();
+});
+
+test('a slot that has started cannot be blocked', async () => {
+  const openHours = range(7).map((weekday) => ({ weekday, start: '00:00', end: '01:00' }));
+
+  await openAgenda(await createCalendar({ provider, title: 'Night shift', openHours }));
+
+  expect(await screen.findByRole('button', { name: 'Block 00:00' })).toBeDisabled();
+});
+
+test('a request shows the time of its expiry', async () => {
+  const slotStart = getSlotStartInDays(3);
+  await bookSlot(customer, calendar, slotStart, { mode: 'request', now: new Date(slotStart - HOUR_MS) });
+  await launchApp({ user: customer });
+
+  await openOwnBooking();
+
+  expect(await screen.findByText(/^The provider has until .*, 10:00/)).toBeOnTheScreen();
 });
 
 test('a new daily calendar is listed with its nightly price', async () => {

@@ -7,7 +7,7 @@ import { dropNextResponse } from '../support/app/network.js';
 import { createUser } from '../support/factories/account.js';
 import { buyTickets, createEvent } from '../support/factories/events.js';
 import { createPlace } from '../support/factories/places.js';
-import { buildContext, listRecords, readRecord, runAction } from '../support/server.js';
+import { buildContext, db, listRecords, readRecord, runAction } from '../support/server.js';
 
 const findAdmitHeading = () => screen.findByRole('heading', { name: 'Admit' });
 
@@ -19,6 +19,14 @@ test('five camera callbacks for one code make one request, and "Admit" stays', a
 
   expect(await findAdmitHeading()).toBeOnTheScreen();
   expect(fetchSpy.mock.calls.filter(([, request]) => request?.body?.includes('scanTicket'))).toHaveLength(1);
+});
+
+test("the guest's name at the door does not lead away from the scanner", async () => {
+  await scanQrCode((await openDoorWithTicket()).code);
+
+  await screen.findByText('Lucía Pereira');
+
+  expect(screen.queryByRole('button', { name: /Lucía/ })).toBeNull();
 });
 
 test('a scan whose reply is lost is "Not checked", and its retry admits', async () => {
@@ -105,13 +113,14 @@ test('an organiser publishes a draft', async () => {
 
 describe('with the first of two tickets refunded', () => {
   let organiser;
+  let firstTicket;
   let event;
 
   beforeEach(async () => {
     organiser = await createUser();
     event = await createEvent(organiser);
     const buyer = await createUser();
-    const [firstTicket] = await buyTickets(buyer, event, 2);
+    [firstTicket] = await buyTickets(buyer, event, 2);
     await runAction(organiser, 'refundTicket', { ticketId: firstTicket.id });
     await launchApp({ user: buyer });
     await selectTab('Wallet');
@@ -121,6 +130,16 @@ describe('with the first of two tickets refunded', () => {
     await pressButton('Show QR');
 
     expect(await screen.findByText('Valid')).toBeOnTheScreen();
+  });
+
+  test('the valid one stays open when the other leaves the wallet', async () => {
+    await pressButton('Show QR');
+    await screen.findByText('Ticket 2 of 2');
+
+    await db.doc(`tickets/${firstTicket.id}`).delete();
+
+    await screen.findByText('Show this code at the door');
+    expect(screen.getByText('Valid')).toBeOnTheScreen();
   });
 
   test('the wallet follows an edit of the event', async () => {

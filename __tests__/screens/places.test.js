@@ -1,9 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { approveRole } from '../../dev/seed/support/approveRole.js';
+import { getStoredPlace } from '../../src/store/storedPlacesStore.js';
 import { fillField, pressButton, pressControl, selectTab, tapMap } from '../support/app/interactions.js';
 import { launchApp } from '../support/app/launchApp.js';
 import { createLocationFake } from '../support/app/testPlatform.js';
-import { createUser } from '../support/factories/account.js';
+import { createUser, createUserWithRole } from '../support/factories/account.js';
 import { createCheckIn, createPlace, generatePoint, movePointNorth } from '../support/factories/places.js';
+import { server } from '../support/server.js';
 
 let user;
 let place;
@@ -73,6 +76,18 @@ test('an edited name shows on the place page', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('heading', { name: 'Terraza Norte' })).toBeOnTheScreen();
+});
+
+test("an open place page offers the console once the user's application is approved", async () => {
+  await launchApp({ user, link: `rambla://places/${place.id}` });
+  await screen.findByText('Nobody here now');
+  const admin = await createUserWithRole('admin');
+  await approveRole(server, { admin, applicant: user, role: 'operator', placeId: place.id });
+  await waitFor(() => expect(getStoredPlace(place.id).operatorIds).toEqual([user.id]));
+
+  await pressButton('Place options');
+
+  expect(await screen.findByText('Venue console')).toBeOnTheScreen();
 });
 
 test('checking out ends the presence', async () => {

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { fillField, pressButton } from '../support/app/interactions.js';
 import { launchApp } from '../support/app/launchApp.js';
 import { createUser } from '../support/factories/account.js';
+import { uploadPhoto } from '../support/factories/photos.js';
 import { createCheckIn, createPlace } from '../support/factories/places.js';
 import { blockUser, createPost, hidePost } from '../support/factories/social.js';
 import { runAction } from '../support/server.js';
@@ -66,4 +68,14 @@ test('someone who blocks the user disappears with their posts', async () => {
 
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
   expect(screen.getByText('1 here now')).toBeOnTheScreen();
+});
+
+test('a photo that fails to load says so', async () => {
+  await createPost(user, place, { photoUrls: [await uploadPhoto(user)] });
+  await openTimeline();
+  const photoButton = await screen.findByRole('button', { name: 'Photo 1 of 1' });
+
+  fireEvent(within(photoButton).UNSAFE_getByType(Image), 'error');
+
+  expect(await screen.findByText('Photo unavailable', { includeHiddenElements: true })).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, selectTab, waitForTextRemoval } from '../support/app/interactions.js';
 import { launchApp } from '../support/app/launchApp.js';
+import { openScreen } from '../support/app/navigation.js';
 import { createUser, createUserWithRole } from '../support/factories/account.js';
 import { createSweepstake, createVenue } from '../support/factories/displays.js';
 import { createEvent } from '../support/factories/events.js';
@@ -65,4 +66,18 @@ test('an organiser adds door staff from their chats', async () => {
   await pressButton('Bruno');
 
   expect(await screen.findByRole('button', { name: 'Remove from door staff' })).toBeOnTheScreen();
+});
+
+test('an order that is partly handed over no longer offers "Start preparing"', async () => {
+  const [seller, buyer] = await Promise.all([createUser(), createUser()]);
+  const product = await createProduct({ seller });
+  const orderId = await createOrder(buyer, [{ product, qty: 2 }]);
+  await runAction(seller, 'setReceivedQty', { orderId, lines: [{ productId: product.id, receivedQty: 1 }] });
+  await launchApp({ user: seller });
+  await selectTab('Profile');
+
+  openScreen({ routeName: 'Order', params: { orderId } });
+
+  await screen.findByRole('button', { name: 'Mark all received' });
+  expect(screen.queryByText('Start preparing')).toBeNull();
 });

@@ -145,7 +145,10 @@ export const ROUTES_BY_SESSION_STATUS = {
   signedOut: { SignIn: { component: SignInScreen }, SignInCode: { component: SignInCodeScreen } },
   loading: { SessionLoading: { component: SessionLoadingScreen } },
   profileMissing: { ProfileSetup: { component: ProfileSetupScreen }, Terms: MEMBER_ROUTES.Terms },
-  inactive: { AccountInactive: { component: AccountInactiveScreen } },
+  inactive: {
+    AccountInactive: { component: AccountInactiveScreen },
+    DeleteAccount: MEMBER_ROUTES.DeleteAccount,
+  },
   display: {
     Display: {
       component: DisplayScreen,

@@ -9,9 +9,17 @@ import { UserCard } from '../account/UserCard.js';
 import { UserRow } from '../account/UserRow.js';
 import { Text } from '../ui/Text.js';
 
+function describePayment({ mode, totalCents, currency }) {
+  const priceText = formatPrice(totalCents, currency);
+  if (totalCents === 0) {
+    return priceText;
+  }
+  return mode === 'payment' ? 'Paid' : `${priceText} in person`;
+}
+
 /** A booking in its provider's agenda: a card with its answers if it is a request, else a row. */
 export function AgendaEntry({ booking }) {
-  const { id: bookingId, customerId, kind, mode, status, start, timeZone, totalCents, currency } = booking;
+  const { id: bookingId, customerId, kind, status, start, timeZone } = booking;
   const navigation = useNavigation();
   const openBooking = () => navigation.navigate('Booking', { bookingId });
 
@@ -23,7 +31,6 @@ export function AgendaEntry({ booking }) {
     );
   }
 
-  const paymentText = mode === 'payment' ? 'Paid' : `${formatPrice(totalCents, currency)} in person`;
   const isHourly = kind === 'hourly';
   return (
     <UserRow
@@ -38,7 +45,7 @@ export function AgendaEntry({ booking }) {
           <UserAvatar userId={customerId} size="avatarSmall" />
         </>
       }
-      caption={joinDetails(!isHourly && describeBookingTime(booking), paymentText)}
+      caption={joinDetails(!isHourly && describeBookingTime(booking), describePayment(booking))}
       onPress={openBooking}
     />
   );

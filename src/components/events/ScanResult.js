@@ -73,6 +73,7 @@ export function ScanResult({ scan: { result, ticket, error }, timeZone }) {
           userId={ticket.holderId}
           caption={`${ticket.ticketTypeName} ticket`}
           badge={result === 'already_used' && <TicketBadge ticket={ticket} />}
+          onPress={null}
         />
       )}
     </ScrollContent>

@@ -38,7 +38,7 @@ export function TicketCard({ ticket }) {
             <TicketFact label="Starts" value={formatPlaceTime(startsAt, timeZone, TIME_FORMAT)} />
             <TicketFact label="Ticket" value={ticket.ticketTypeName} />
           </Row>
-          <Row gap="sm" style={styles.perforation}>
+          <Row gap="sm" style={styles.dividerRow}>
             <View style={styles.notch} />
             <Column isFlexible>
               <Divider />
@@ -86,7 +86,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
   header: { padding: spacing.gutter, paddingTop: sizes.header },
   body: { padding: spacing.gutter, backgroundColor: QR_COLORS.background },
   // Half of each notch lies outside the card, which cuts it off.
-  perforation: { marginHorizontal: -1.5 * spacing.gutter },
+  dividerRow: { marginHorizontal: -1.5 * spacing.gutter },
   notch: {
     width: spacing.gutter,
     height: spacing.gutter,

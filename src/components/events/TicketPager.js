@@ -7,11 +7,10 @@ import { Column, Row } from '../ui/Stack.js';
 
 /** Shows one of `tickets` at a time, so that the door cannot scan the wrong one. It starts at the first valid one. */
 export function TicketPager({ tickets }) {
-  const [index, setIndex] = useState(() =>
-    Math.max(
-      0,
-      tickets.findIndex(({ status }) => status === 'valid'),
-    ),
+  const [ticketId, setTicketId] = useState(tickets.find(({ status }) => status === 'valid')?.id);
+  const index = Math.max(
+    0,
+    tickets.findIndex(({ id }) => id === ticketId),
   );
   const hasSeveral = tickets.length > 1;
 
@@ -25,7 +24,7 @@ export function TicketPager({ tickets }) {
               icon="chevron-back"
               label="Previous ticket"
               isDisabled={index === 0}
-              onPress={() => setIndex(index - 1)}
+              onPress={() => setTicketId(tickets[index - 1].id)}
             />
           )}
           <Caption
@@ -36,7 +35,7 @@ export function TicketPager({ tickets }) {
               icon="chevron-forward"
               label="Next ticket"
               isDisabled={index === tickets.length - 1}
-              onPress={() => setIndex(index + 1)}
+              onPress={() => setTicketId(tickets[index + 1].id)}
             />
           )}
         </Row>

@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { Photo } from '../ui/Photo.js';
 import { Column, Row } from '../ui/Stack.js';
+import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
 const ROW_HEIGHT = 144;
@@ -22,7 +23,12 @@ export function PhotoGrid({ photoUrls, onLongPress }) {
         onLongPress={onLongPress}
         style={styles.cell}
       >
-        <Photo photoUrl={photoUrl} style={styles.photo} />
+        <Photo
+          photoUrl={photoUrl}
+          recordId={photoUrl}
+          placeholder={<Text color="onMedia">Photo unavailable</Text>}
+          style={styles.photo}
+        />
       </Touchable>
     );
   }

@@ -7,7 +7,9 @@ export function ClaimCodeButton() {
   return (
     <Button
       label="Show my claim code"
-      onPress={() => navigation.popTo('Tabs', { screen: 'Wallet', params: { section: 'prizes' } })}
+      onPress={() =>
+        navigation.navigate('Tabs', { screen: 'Wallet', params: { section: 'prizes' } }, { pop: true })
+      }
     />
   );
 }

@@ -23,10 +23,10 @@ export function usePlace(placeId) {
   );
 }
 
-/** Like usePlace, and keeps the place in the offline copy. */
+/** Like usePlace, but follows the place's changes and keeps it in the offline copy. */
 export function useOpenedPlace(placeId) {
   const placeQuery = usePlace(placeId);
-  const place = placeQuery.data;
+  const place = useLivePlace(placeId).data ?? placeQuery.data;
 
   useEffect(() => {
     if (place) {
@@ -34,7 +34,7 @@ export function useOpenedPlace(placeId) {
     }
   }, [place]);
 
-  return placeQuery;
+  return { data: place, error: placeQuery.error, refetch: placeQuery.refetch };
 }
 
 export function useLivePlace(placeId) {

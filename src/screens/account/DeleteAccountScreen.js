@@ -6,6 +6,7 @@ import { FooterNote, ScreenFooter } from '../../components/ui/ScreenFooter.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
 import { ListSkeleton } from '../../components/ui/Skeleton.js';
 import { useDeleteAccount, useDeletionBlockers } from '../../hooks/account/useAccountDeletion.js';
+import { useOwnProfile } from '../../hooks/auth/useSession.js';
 import { formatCount } from '../../utils/formatText.js';
 
 const BLOCKER_KINDS = {
@@ -43,12 +44,16 @@ const BLOCKER_KINDS = {
 };
 
 export function DeleteAccountScreen({ navigation }) {
+  const isSuspended = useOwnProfile().status === 'suspended';
   const blockersQuery = useDeletionBlockers();
   const blockerCount = blockersQuery.data?.length;
   const { confirmDeletion, isDeleting } = useDeleteAccount();
 
   function renderBlocker(blocker) {
     const { icon, caption, getRoute } = BLOCKER_KINDS[blocker.kind];
+    if (isSuspended) {
+      return <ListRow icon={icon} title={blocker.name} caption="Wait until it is finished or refunded" />;
+    }
     return (
       <ListRow
         icon={icon}

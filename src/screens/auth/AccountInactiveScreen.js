@@ -2,16 +2,14 @@ import { Button } from '../../components/ui/Button.js';
 import { EmptyView } from '../../components/ui/EmptyView.js';
 import { ScreenFooter } from '../../components/ui/ScreenFooter.js';
 import { ScreenLayout } from '../../components/ui/ScreenLayout.js';
-import { useDeleteAccount } from '../../hooks/account/useAccountDeletion.js';
 import { useOwnProfile } from '../../hooks/auth/useSession.js';
 import { useSignOut } from '../../hooks/auth/useSignIn.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
 
-export function AccountInactiveScreen() {
+export function AccountInactiveScreen({ navigation }) {
   const { contactEmail } = usePlatform().legal;
   const isDeleted = useOwnProfile().status === 'deleted';
   const signOut = useSignOut();
-  const { confirmDeletion, isDeleting } = useDeleteAccount();
 
   return (
     <ScreenLayout header={null}>
@@ -29,11 +27,9 @@ export function AccountInactiveScreen() {
       {!isDeleted && (
         <ScreenFooter>
           <Button
-            label="Delete my account"
+            label="Delete account"
             variant="danger"
-            isBusy={isDeleting}
-            needsConnection
-            onPress={confirmDeletion}
+            onPress={() => navigation.navigate('DeleteAccount')}
           />
         </ScreenFooter>
       )}

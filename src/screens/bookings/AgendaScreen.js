@@ -12,7 +12,8 @@ import { ListSkeleton } from '../../components/ui/Skeleton.js';
 import { useBookingRequests, useDayBookings } from '../../hooks/bookings/useBookings.js';
 import { useCalendar } from '../../hooks/bookings/useCalendars.js';
 import { useNow } from '../../hooks/useNow.js';
-import { formatCount } from '../../utils/formatText.js';
+import { formatCount, joinDetails } from '../../utils/formatText.js';
+import { getForeignZoneName } from '../../utils/formatTime.js';
 
 export function AgendaScreen({ route }) {
   const calendarQuery = useCalendar(route.params.calendarId);
@@ -25,9 +26,10 @@ export function AgendaScreen({ route }) {
 }
 
 function AgendaPage({ calendar }) {
-  const { id: calendarId, placeId, currency, kind, blockedDates } = calendar;
+  const { id: calendarId, placeId, currency, kind, blockedDates, timeZone } = calendar;
   const navigation = useNavigation();
-  const today = getLocalDate(useNow(MINUTE_MS), calendar.timeZone);
+  const now = useNow(MINUTE_MS);
+  const today = getLocalDate(now, timeZone);
   const [date, setDate] = useState(today);
   const requestsQuery = useBookingRequests(calendarId);
   const bookingsQuery = useDayBookings(calendarId, date);
@@ -46,7 +48,10 @@ function AgendaPage({ calendar }) {
     {
       id: 'day',
       title: formatLocalDate(date, 'dddd D'),
-      detail: formatCount(bookingsQuery.data?.length ?? 0, 'booking'),
+      detail: joinDetails(
+        formatCount(bookingsQuery.data?.length ?? 0, 'booking'),
+        getForeignZoneName(now, timeZone),
+      ),
       items: bookingsQuery.data,
       renderItem: renderBooking,
       isShownEmpty: true,

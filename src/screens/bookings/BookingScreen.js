@@ -36,11 +36,15 @@ const CANCEL_QUESTION = {
 };
 
 const CUSTOMER_NOTES = {
-  requested: 'The provider has 24 hours to answer. Your time is held until then.',
-  declined: 'The request was not accepted. You can choose another time.',
+  requested: ({ dueAt, timeZone }) =>
+    `The provider has until ${formatPlaceTime(dueAt, timeZone, DATE_TIME_FORMAT)} to answer. Your time is held until then.`,
+  declined: () => 'The request was not accepted. You can choose another time.',
 };
 
-function getPaymentLabel({ mode, status }) {
+function getPaymentLabel({ mode, status, totalCents }) {
+  if (totalCents === 0) {
+    return 'Price';
+  }
   if (mode === 'request') {
     return 'Price, paid in person';
   }
@@ -78,7 +82,7 @@ export function BookingScreen({ navigation, route }) {
               {title}
             </Text>
             <Text color="textSecondary">{describeBookingTime(booking)}</Text>
-            {!isProvider && <Caption content={CUSTOMER_NOTES[booking.status]} />}
+            {!isProvider && <Caption content={CUSTOMER_NOTES[booking.status]?.(booking)} />}
           </Column>
           <Card>
             <SummaryRow label="From" value={formatPlaceTime(start, timeZone, DATE_TIME_FORMAT)} />

@@ -59,7 +59,7 @@ export function EventFormScreen({ navigation, route }) {
     return { name: '', startsAt, endsAt: startsAt + HOUR_MS };
   }
 
-  /** A start that moves takes its end along; the event's own also takes the attractions. */
+  /** Adds `shiftMs` to the `endsAt` below `prefix` and, if `prefix` is empty, to every attraction's times. */
   function shiftPeriod(prefix, shiftMs) {
     const attractionPaths = form
       .getValues('attractions')

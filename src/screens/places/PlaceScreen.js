@@ -7,7 +7,7 @@ import { PlacePage } from '../../components/places/PlacePage.js';
 import { MissingPlaceView, PlaceSkeleton } from '../../components/places/PlaceStates.js';
 import { TimelineTab } from '../../components/timeline/TimelineTab.js';
 import { QueryScreen } from '../../components/ui/QueryScreen.js';
-import { useLivePlace, useOpenedPlace } from '../../hooks/places/usePlaces.js';
+import { useOpenedPlace } from '../../hooks/places/usePlaces.js';
 
 const TABS = [
   { value: 'timeline', label: 'Timeline', Content: TimelineTab },
@@ -21,7 +21,6 @@ const TABS = [
 export function PlaceScreen({ navigation, route }) {
   const { placeId, tab = 'timeline' } = route.params;
   const placeQuery = useOpenedPlace(placeId);
-  const { data: livePlace } = useLivePlace(placeId);
   const selectedTab = TABS.find(({ value }) => value === tab);
 
   return (
@@ -29,7 +28,7 @@ export function PlaceScreen({ navigation, route }) {
       {(place) => (
         <PlacePage
           key={placeId}
-          place={livePlace ?? place}
+          place={place}
           tabs={TABS}
           selectedTab={selectedTab}
           onSelectTab={(value) => navigation.setParams({ tab: value })}
