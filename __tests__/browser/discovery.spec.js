@@ -1,9 +1,9 @@
 import { captureState } from '../support/browser/captureState.js';
 import { test } from '../support/browser/fixtures.js';
 import { expectText, pressButton, selectTab, signInAsTestAccount } from '../support/browser/interactions.js';
-import { openApp, openScreen } from '../support/browser/navigation.js';
+import { openApp } from '../support/browser/navigation.js';
 import { createUser } from '../support/factories/account.js';
-import { createPlaceInNewRegion } from '../support/factories/matching.js';
+import { createPlaceInNewRegion, setGameEnabled } from '../support/factories/matching.js';
 import { createCheckIn } from '../support/factories/places.js';
 
 test('hot places show on a map and in a list by region', async ({ page }) => {
@@ -34,17 +34,26 @@ test('swiping right on someone who likes the user makes a match', async ({ page 
   await captureState(page, 'game-match');
 });
 
-test('the game needs its switch, a check-in and other players', async ({ page }) => {
-  const user = await createUser();
-  await openApp(page, user, 'Game');
+test('a user who turns 18 this year confirms it to turn the game on', async ({ page }) => {
+  await openApp(page, await createUser({ birthYear: new Date().getFullYear() - 18 }), 'Game');
   await captureState(page, 'game-off');
 
   await pressButton(page, 'Turn the game on');
+  await expectText(page, 'Have you turned 18?');
+  await captureState(page, 'game-age-confirmation');
+  await pressButton(page, 'Yes, I am 18');
+
   await expectText(page, 'Check in first');
   await captureState(page, 'game-no-region');
+});
 
+test('the only player of a region is told that nobody is left', async ({ page }) => {
+  const user = await createUser();
   await createCheckIn(user, await createPlaceInNewRegion());
-  await openScreen(page, 'Game');
+  await setGameEnabled(user, true);
+
+  await openApp(page, user, 'Game');
+
   await expectText(page, 'Nobody left for now');
   await captureState(page, 'game-empty');
 });

@@ -3,7 +3,7 @@ import { captureState } from '../support/browser/captureState.js';
 import { test } from '../support/browser/fixtures.js';
 import { expectText, pressButton, selectTab, signInAsTestAccount } from '../support/browser/interactions.js';
 import { createUserFromSeedProfile } from '../support/browser/seedProfiles.js';
-import { createChest, createVenue, pairDisplay } from '../support/factories/displays.js';
+import { createAd, createChest, createVenue, pairDisplay } from '../support/factories/displays.js';
 import { createOrder, createProduct } from '../support/factories/market.js';
 import { createCheckIn } from '../support/factories/places.js';
 import { runAction, server } from '../support/server.js';
@@ -28,6 +28,13 @@ async function createGuestsAndOrders({ operator, place }) {
   return guests;
 }
 
+/** Opens the preview as a new display, and returns its pair code. */
+async function openPairingScreen(page) {
+  await page.goto('/');
+  await pressButton(page, 'Use this device as a venue display');
+  return page.getByRole('img', { name: /Pair code \d{6}/ }).textContent();
+}
+
 test.describe('on a television', () => {
   test.use({ viewport: { width: 1920, height: 1080 }, deviceScaleFactor: 1 });
 
@@ -40,9 +47,7 @@ test.describe('on a television', () => {
       photoUrl: null,
     });
     const [guest] = await createGuestsAndOrders(venue);
-    await page.goto('/');
-    await pressButton(page, 'Use this device as a venue display');
-    const pairCode = await page.getByRole('img', { name: /Pair code \d{6}/ }).textContent();
+    const pairCode = await openPairingScreen(page);
     await captureState(page, 'display-pairing');
 
     const { displayId } = await pairDisplay(venue, pairCode);
@@ -58,6 +63,20 @@ test.describe('on a television', () => {
 
     await expectText(page, 'Lucía Pereira wins');
     await captureState(page, 'display-winner');
+  });
+
+  test('an offline display keeps its ad and says that it is reconnecting', async ({ page, context }) => {
+    const venue = await createVenue();
+    const { displayId } = await pairDisplay(venue, await openPairingScreen(page));
+    await createAd(venue.operator, displayId, { caption: 'Two coffees for the price of one' });
+    await expectText(page, 'Two coffees');
+    await captureState(page, 'display-ad-caption');
+
+    await context.setOffline(true);
+
+    await expectText(page, 'Offline · reconnecting');
+    await expectText(page, 'Two coffees');
+    await captureState(page, 'display-offline');
   });
 });
 

@@ -7,7 +7,7 @@ import {
   selectTab,
   signInAsTestAccount,
 } from '../support/browser/interactions.js';
-import { openApp } from '../support/browser/navigation.js';
+import { openApp, openScreen } from '../support/browser/navigation.js';
 import { createUser, createUserWithRole } from '../support/factories/account.js';
 import { createOpenDelivery } from '../support/factories/deliveries.js';
 import { createProduct } from '../support/factories/market.js';
@@ -121,4 +121,16 @@ test('a seller pauses a product', async ({ page }) => {
 
   await expectText(page, 'Paused');
   await captureState(page, 'product-paused');
+});
+
+test("another seller's product asks before it replaces the cart", async ({ page }) => {
+  const [firstProduct, secondProduct] = await Promise.all([createProduct(), createProduct()]);
+  await openApp(page, await createUser(), 'Product', { productId: firstProduct.id });
+  await pressButton(page, 'Add to cart');
+  await openScreen(page, 'Product', { productId: secondProduct.id });
+
+  await pressButton(page, 'Add to cart');
+
+  await expectText(page, 'Start a new cart?');
+  await captureState(page, 'product-replace-cart');
 });

@@ -12,7 +12,9 @@ import {
 import { openApp } from '../support/browser/navigation.js';
 import { createUserFromSeedProfile } from '../support/browser/seedProfiles.js';
 import { createUser } from '../support/factories/account.js';
-import { openChatRequest } from '../support/factories/social.js';
+import { createGroup, openChatRequest } from '../support/factories/social.js';
+import { db } from '../support/server.js';
+import { getTimeInHours } from '../support/time.js';
 
 test('a photo of the timeline opens in the viewer', async ({ page }) => {
   await signInAsTestAccount(page, 'Ana Souza');
@@ -115,4 +117,20 @@ test('a first message to a stranger waits as a request', async ({ page }) => {
 
   await expectText(page, 'You can write again once your request is accepted.');
   await captureState(page, 'chat-requested');
+});
+
+test('a message that arrives after its sender was paused is shown as not sent', async ({ page }) => {
+  const user = await createUser();
+  await openApp(page, user, 'Chat', { conversationId: (await createGroup(user)).id });
+  const writeRoute = new Promise((resolve) => page.route(/Firestore\/Write/, resolve, { times: 1 }));
+  await fillField(page, 'Your message', 'Anyone up for a game?');
+  await pressButton(page, 'Send');
+  await expectText(page, 'Sending');
+  await captureState(page, 'chat-sending');
+
+  await db.doc(`users/${user.id}/private/account`).update({ sendingPausedUntil: getTimeInHours(1) });
+  await (await writeRoute).continue();
+
+  await expectText(page, 'Not sent · Retry');
+  await captureState(page, 'chat-paused');
 });

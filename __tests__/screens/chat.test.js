@@ -36,6 +36,15 @@ async function openGroupChat() {
   return platform;
 }
 
+/** Presses Send after the network is cut, and before the app has noticed that. */
+async function queueText(backend, text) {
+  await fillField('Your message', text);
+  const sendButton = await screen.findByRole('button', { name: 'Send', disabled: false });
+  await disableNetwork(backend.db);
+  fireEvent.press(sendButton);
+  await screen.findByText('Sending');
+}
+
 async function sendText(text) {
   await fillField('Your message', text);
   await pressButton('Send');
@@ -54,11 +63,7 @@ test('three quick taps on Send make one message', async () => {
 
 test('an unacknowledged message survives a restart', async () => {
   const { backend } = await openGroupChat();
-  await fillField('Your message', 'Me!');
-  const sendButton = await screen.findByRole('button', { name: 'Send', disabled: false });
-  await disableNetwork(backend.db);
-  fireEvent.press(sendButton);
-  await screen.findByText('Sending');
+  await queueText(backend, 'Me!');
   expect(await listMessages()).toHaveLength(1);
 
   await restartApp();
@@ -152,6 +157,21 @@ test('a sender who is paused is told until when', async () => {
   await db.doc(`users/${user.id}/private/account`).update({ sendingPausedUntil: getTimeInHours(1) });
 
   expect(await screen.findByText(/You can write again at \d\d:\d\d/)).toBeOnTheScreen();
+});
+
+test('a refused message is kept, and "Retry" sends it', async () => {
+  const { backend } = await openGroupChat();
+  const accountRef = db.doc(`users/${user.id}/private/account`);
+  await queueText(backend, 'Me!');
+  await accountRef.update({ sendingPausedUntil: getTimeInHours(1) });
+  await restartApp({ link: `rambla://groups/${group.id}` });
+  await pressButton('Open chat');
+  await screen.findByText('Not sent · Retry');
+  await accountRef.update({ sendingPausedUntil: getTimeInHours(-1) });
+
+  await pressButton('Not sent · Retry');
+
+  await waitFor(async () => expect(await listMessages()).toHaveLength(2));
 });
 
 test('a notification that was read no longer counts on the tab', async () => {

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit/function/noop';
 import { browserLocalPersistence } from 'firebase/auth';
+import { createPreviewPermission } from './browser/createPreviewPermission.js';
 import { DateTimeInput } from './browser/DateTimeInput.js';
 import { imagePicker } from './browser/imagePicker.js';
 import { MapCircle, MapMarker, MapView } from './browser/LeafletMap.js';
@@ -7,7 +8,6 @@ import { browserLocation } from './browser/location.js';
 import { QrScanner } from './browser/QrScanner.js';
 import { loadTileLayers } from './browser/tiles.js';
 import { createEmulatorBackend } from './emulatorBackend.js';
-import { grantedPermission } from './grantedPermission.js';
 import { serviceStandIns } from './serviceStandIns.js';
 import { createGeo } from '../../src/platform/geo.js';
 import { showToast } from '../../src/store/overlayStore.js';
@@ -29,9 +29,9 @@ export function createDevPlatform() {
     location: browserLocation,
     DateTimeInput,
     QrScanner,
-    cameraPermission: grantedPermission,
+    cameraPermission: createPreviewPermission('Camera'),
     reminders: {
-      ...grantedPermission,
+      ...createPreviewPermission('Notification'),
       replaceAll: async (reminders) => console.debug('Reminders', reminders),
       clearAll: noop,
       subscribeToTaps: noop,

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Pressable, TextInput, View } from 'react-native';
 import { createEmulatorBackend } from '../../../dev/platform/emulatorBackend.js';
-import { grantedPermission } from '../../../dev/platform/grantedPermission.js';
 import { serviceStandIns } from '../../../dev/platform/serviceStandIns.js';
 import { LOOPBACK_HOST } from '../../../dev/settings.js';
 import { externalApps } from '../../../src/platform/externalApps.js';
@@ -10,6 +9,8 @@ import { createAuthPersistence } from '../../../src/services/authPersistence.js'
 
 // Auth stores its user under the app's name, so a restart must reuse it.
 const APP_NAME = randomUUID();
+
+const grantedPermission = { getPermissionStatus: async () => 'granted' };
 
 function MapView({ children, ...mapProps }) {
   return (
