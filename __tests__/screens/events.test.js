@@ -52,6 +52,15 @@ test('with the camera denied, the door offers typed entry', async () => {
   expect(await findAdmitHeading()).toBeOnTheScreen();
 });
 
+test("with the camera denied, the door leads to the phone's settings", async () => {
+  const cameraPermission = { getPermissionStatus: async () => 'denied', openSettings: jest.fn() };
+  await openDoorWithTicket({ cameraPermission });
+
+  await pressButton('Open settings');
+
+  expect(cameraPermission.openSettings).toHaveBeenCalled();
+});
+
 test('a guest can be admitted by name', async () => {
   await openDoorWithTicket();
   await pressControl('radio', 'Name');

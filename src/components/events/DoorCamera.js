@@ -10,7 +10,7 @@ import { IconButton } from '../ui/IconButton.js';
 /** The viewfinder. While a result shows (`isCompact`), it shrinks to a strip and keeps scanning. */
 export function DoorCamera({ isCompact, onCode, onTypeCode }) {
   const styles = useStyles(createStyles);
-  const { QrScanner } = usePlatform();
+  const { QrScanner, cameraPermission } = usePlatform();
   const { status: permissionStatus, requestPermission } = usePermission('cameraPermission');
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -33,6 +33,7 @@ export function DoorCamera({ isCompact, onCode, onTypeCode }) {
         title="The camera is off"
         message="Allow it in your phone’s settings, or type each ticket’s code."
         action={{ label: 'Type a code', onPress: onTypeCode }}
+        secondaryAction={{ label: 'Open settings', onPress: cameraPermission.openSettings }}
       />
     );
   }

@@ -3,10 +3,14 @@ import { Button } from './Button.js';
 import { Column } from './Stack.js';
 import { StatusIcon } from './StatusIcon.js';
 import { COMPACT_FONT_SCALE_LIMIT, Text } from './Text.js';
+import { TextButton } from './TextButton.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 
-/** Says why there is no content. `action` holds the props of a Button. `isCompact` fits a sheet. */
-export function EmptyView({ icon, tone, title, message, action, isCompact }) {
+/**
+ * Says why there is no content. `action` holds the props of a Button, and `secondaryAction` those of a
+ * TextButton below it. `isCompact` fits a sheet.
+ */
+export function EmptyView({ icon, tone, title, message, action, secondaryAction, isCompact }) {
   const styles = useStyles(createStyles);
 
   return (
@@ -28,6 +32,7 @@ export function EmptyView({ icon, tone, title, message, action, isCompact }) {
       {action && (
         <View style={styles.action}>
           <Button isSmall={isCompact} {...action} />
+          {secondaryAction && <TextButton {...secondaryAction} />}
         </View>
       )}
     </Column>
