@@ -3,7 +3,7 @@ import { range } from 'es-toolkit/math/range';
 import createRandom from 'seedrandom';
 import { recomputeHeatScores } from '../../functions/src/heat/recomputeHeatScores.js';
 import { createUser } from '../support/factories/account.js';
-import { createCheckIn, createPlace } from '../support/factories/places.js';
+import { createCheckIn, createPlace, movePointNorth } from '../support/factories/places.js';
 import { buildContext, listRecords, readRecord, runAction, server } from '../support/server.js';
 import { getTimeInHours } from '../support/time.js';
 
@@ -32,6 +32,14 @@ describe('a place with one visitor an hour ago', () => {
 
     expect(await listSummaryPlaces()).toEqual([]);
     expect(await readRecord('heat/regionIndex')).toMatchObject({ regions: [] });
+  });
+
+  test('gives its region a radius that reaches a second hot place', async () => {
+    await createCheckIn(user, await createPlace(movePointNorth(place, 900)));
+
+    await runJob(getTimeInHours(1));
+
+    expect((await readRecord('heat/regionIndex')).regions[0].radiusMeters).toBeCloseTo(900, -1);
   });
 
   test('leaves the list as soon as the visit is removed', async () => {

@@ -1,7 +1,10 @@
 import { doc } from 'firebase/firestore';
 import { getDocument } from './documents.js';
 
-/** Returns each active region as `{ regionKey, regionName }` with the `id`, position and `score` of its hottest place. */
+/**
+ * Returns each active region as `{ regionKey, regionName }` with the `id`, position and `score` of its hottest
+ * place. Its other hot places lie within `radiusMeters` of that one.
+ */
 export async function listActiveRegions({ db }) {
   return (await getDocument(doc(db, 'heat', 'regionIndex')))?.regions ?? [];
 }

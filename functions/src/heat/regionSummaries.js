@@ -1,3 +1,4 @@
+import { getDistanceMeters } from '@rambla/domain';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { pick } from 'es-toolkit/object/pick';
@@ -34,6 +35,12 @@ async function listTopScores(db, { regionKey, previousPlaces, changedScores }) {
   return topScores.concat(await listDocuments(lowerScoresQuery.orderBy('score', 'desc').limit(missingCount)));
 }
 
+function buildIndexEntry(regionKey, places) {
+  const [hottestPlace] = places;
+  const radiusMeters = Math.ceil(Math.max(...places.map((place) => getDistanceMeters(hottestPlace, place))));
+  return { regionKey, radiusMeters, ...pick(hottestPlace, ['regionName', 'id', 'lat', 'lng', 'score']) };
+}
+
 /** Returns the region's entry for the index, or null if it has no active place. */
 function updateRegionSummary(db, regionKey, changedScores) {
   const summaryRef = getRegionSummaryRef(db, regionKey);
@@ -50,9 +57,7 @@ function updateRegionSummary(db, regionKey, changedScores) {
       }),
     );
     transaction.set(summaryRef, { places });
-    return places.length > 0
-      ? { regionKey, ...pick(places[0], ['regionName', 'id', 'lat', 'lng', 'score']) }
-      : null;
+    return places.length > 0 ? buildIndexEntry(regionKey, places) : null;
   });
 }
 

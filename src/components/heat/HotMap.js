@@ -1,3 +1,4 @@
+import { getDistanceMeters } from '@rambla/domain';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { useState } from 'react';
 import { HeatMarker } from './HeatMarker.js';
@@ -24,7 +25,10 @@ export function HotMap() {
   const [camera, setCamera] = useState(() => createCameraAt(homePoint));
   const [visibleCamera, setVisibleCamera] = useState(camera);
   const [selectedPlaceId, setSelectedPlaceId] = useState(null);
-  const regionsQuery = useHotRegions(visibleCamera, DETAILED_REGION_COUNT);
+  const regionsQuery = useHotRegions(
+    (region) => getDistanceMeters(visibleCamera, region),
+    DETAILED_REGION_COUNT,
+  );
 
   const detailedPlaces = regionsQuery.data?.flatMap(({ places }) => places) ?? [];
   const clusters = clusterPlaces([...detailedPlaces, ...regionsQuery.unloadedRegions], visibleCamera);

@@ -1,6 +1,7 @@
-import { MINUTE_MS, sortByDistance } from '@rambla/domain';
+import { MINUTE_MS } from '@rambla/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { useState } from 'react';
 import { listActiveRegions, listHotPlaces } from '../../services/heat.service.js';
@@ -10,10 +11,10 @@ import { useServiceQuery } from '../useServiceQuery.js';
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 /**
- * A paged query of active regions, each with its hottest `places`: nearest to `origin` first, or busiest first
- * if that is null. `unloadedRegions` are the remaining entries of the index.
+ * A paged query of active regions, each with its hottest `places`, ascending by `getSortKey(region)`.
+ * `unloadedRegions` are the remaining entries of the index.
  */
-export function useHotRegions(origin, pageSize) {
+export function useHotRegions(getSortKey, pageSize) {
   const { backend } = usePlatform();
   const [regionLimit, setRegionLimit] = useState(pageSize);
   const options = {
@@ -23,8 +24,7 @@ export function useHotRegions(origin, pageSize) {
   };
 
   const indexQuery = useServiceQuery('activeRegions', listActiveRegions, {}, options);
-  const allRegions = indexQuery.data ?? [];
-  const regions = origin ? sortByDistance(allRegions, origin) : allRegions;
+  const regions = sortBy(indexQuery.data ?? [], [getSortKey]);
   const placeQueries = useQueries({
     queries: regions.slice(0, regionLimit).map(({ regionKey }) => ({
       queryKey: ['hotPlaces', regionKey],

@@ -29,7 +29,8 @@ export function useMapPlaces(camera) {
     placeholderData: keepPreviousData,
   });
 
-  const hotPlaces = useHotRegions(camera, HOT_REGION_COUNT).data?.flatMap(({ places }) => places) ?? [];
+  const regionsQuery = useHotRegions((region) => getDistanceMeters(camera, region), HOT_REGION_COUNT);
+  const hotPlaces = regionsQuery.data?.flatMap(({ places }) => places) ?? [];
   // Each pin costs a count query, so those far outside the screen are left out.
   const isNearScreen = (place) =>
     getDistanceMeters(camera, place) <= 2 * VISIBLE_RADIUS_POINTS * getMetersPerPoint(camera);
