@@ -17,8 +17,21 @@ class XMLHttpRequest extends NodeHttpRequest {
  * The Node build is no alternative: the emulator corrupts its gRPC stream (firebase/firebase-tools#8654).
  */
 module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
+  timers = [];
+
   async setup() {
     await super.setup();
-    Object.assign(this.global, { fetch, XMLHttpRequest });
+    const startTimer = (...timerArguments) => {
+      const timer = setTimeout(...timerArguments);
+      this.timers.push(timer);
+      return timer;
+    };
+    Object.assign(this.global, { fetch, XMLHttpRequest, setTimeout: startTimer });
+  }
+
+  /** Firestore and the query cache leave timers behind, which would keep the process alive. */
+  async teardown() {
+    this.timers.forEach(clearTimeout);
+    await super.teardown();
   }
 };
