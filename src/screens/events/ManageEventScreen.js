@@ -67,7 +67,7 @@ function ManageEventPage({ event }) {
         <Column gap="md" hasGutter>
           <FigureCard
             label="Ticket sales"
-            value={admissions ? formatMoney(admissions.salesCents, currency) : currency}
+            value={admissions ? formatMoney(admissions.salesCents, currency) : '…'}
           >
             {event.ticketTypes.map((type) => (
               <SummaryRow key={type.id} label={type.name} value={`${type.sold} of ${type.quantity} sold`} />
