@@ -15,6 +15,8 @@ export default defineConfig({
   use: {
     baseURL: PREVIEW_URL,
     actionTimeout: 30_000,
+    // Metro would compress the whole bundle again for each test.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
     reducedMotion: 'reduce',

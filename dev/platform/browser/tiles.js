@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { Asset } from 'expo-asset';
 import { unzipSync } from 'fflate';
 import Leaflet from 'leaflet';
@@ -5,11 +6,11 @@ import { TILE_PACKS } from '../../../assets/tiles/index.js';
 
 async function loadTileLayer(pack, themeName) {
   const response = await fetch(Asset.fromModule(pack.archives[themeName]).uri);
-  const files = Object.entries(unzipSync(new Uint8Array(await response.arrayBuffer())));
-  const urlsByFileName = new Map(
-    files.map(([fileName, bytes]) => [fileName, URL.createObjectURL(new Blob([bytes]))]),
+  const files = unzipSync(new Uint8Array(await response.arrayBuffer()));
+  const getFileUrl = memoize(
+    (fileName) => files[fileName] && URL.createObjectURL(new Blob([files[fileName]])),
   );
-  return { minZoom: pack.minZoom, maxZoom: pack.maxZoom, urlsByFileName };
+  return { minZoom: pack.minZoom, maxZoom: pack.maxZoom, getFileUrl };
 }
 
 /** Unpacks the bundled tiles into memory. */
@@ -19,13 +20,13 @@ export function loadTileLayers(themeName) {
 
 const PackLayer = Leaflet.TileLayer.extend({
   getTileUrl({ z, x, y }) {
-    return this.options.urlsByFileName.get(`${z}-${x}-${y}.png`) ?? Leaflet.Util.emptyImageUrl;
+    return this.options.getFileUrl(`${z}-${x}-${y}.png`) ?? Leaflet.Util.emptyImageUrl;
   },
 });
 
-export function createPackLayer({ minZoom, maxZoom, urlsByFileName }) {
+export function createPackLayer({ minZoom, maxZoom, getFileUrl }) {
   return new PackLayer('', {
-    urlsByFileName,
+    getFileUrl,
     minZoom,
     maxNativeZoom: maxZoom,
     maxZoom: maxZoom + 1,
