@@ -1,5 +1,9 @@
 // Jest runs CommonJS, so these plugins convert what only ES modules have.
 const ES_MODULE_PLUGINS = ['@babel/plugin-transform-dynamic-import', 'babel-plugin-transform-import-meta'];
+const ES_MODULE_TRANSFORMER = [
+  'babel-jest',
+  { plugins: [...ES_MODULE_PLUGINS, '@babel/plugin-transform-modules-commonjs'] },
+];
 
 const SERVER_ES_MODULE_PACKAGES = ['@rapideditor', 'kdbush', 'geokdbush', 'tinyqueue', 'country-to-currency'];
 const APP_SOURCE_PACKAGES = [
@@ -32,12 +36,13 @@ function createAppProject(platform, directories) {
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/app/setup.js'],
     moduleNameMapper: { '\\.zip$': '<rootDir>/__tests__/support/app/assetStub.js' },
     transform: {
+      '/node_modules/@?firebase/.*\\.m?js$': ES_MODULE_TRANSFORMER,
       '\\.(m?js|jsx|tsx?)$': [
         'babel-jest',
         {
           presets: ['babel-preset-expo'],
           plugins: ES_MODULE_PLUGINS,
-          caller: { name: 'metro', bundler: 'jest', platform },
+          caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
         },
       ],
     },
@@ -56,12 +61,7 @@ export default {
       displayName: 'server',
       testMatch: ['<rootDir>/__tests__/{domain,functions,rules,utils}/**/*.test.js'],
       setupFiles: ['<rootDir>/__tests__/support/isolateProject.js'],
-      transform: {
-        '\\.m?js$': [
-          'babel-jest',
-          { plugins: [...ES_MODULE_PLUGINS, '@babel/plugin-transform-modules-commonjs'] },
-        ],
-      },
+      transform: { '\\.m?js$': ES_MODULE_TRANSFORMER },
       transformIgnorePatterns: createIgnorePatterns(SERVER_ES_MODULE_PACKAGES),
     },
     createAppProject('ios', ['acceptance', 'platform', 'screens']),
