@@ -9,7 +9,7 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   fullyParallel: true,
   workers: 2,
-  // The Firestore emulator can drop a write that commits while a listener is attaching.
+  // On the Firestore emulator, a listener can miss the creation of its document; see CONTRIBUTING.md.
   retries: 1,
   reporter: 'list',
   use: {

@@ -3,7 +3,7 @@ import { configure } from '@testing-library/react-native';
 // A cold function of the emulator can take many seconds on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
 
-// The Firestore emulator can drop a write that commits while a listener is attaching.
+// On the Firestore emulator, a listener can miss the creation of its document; see CONTRIBUTING.md.
 jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 // The test renderer has no native view handles, about which every bottom sheet warns.
